@@ -1,0 +1,36 @@
+import type { Refusal } from '../api/refusal';
+
+/** Every refusal code, with its HTTP status. */
+export const REFUSAL_STATUS = {
+  // Any call
+  malformed_request: 400,
+  not_signed_in: 401,
+  wrong_role: 403,
+  not_found: 404,
+  too_large: 413,
+  invalid_input: 422,
+  department_required: 422,
+  server_error: 500,
+  database_unavailable: 503,
+
+  // Eligibility
+  shift_ended: 422,
+  member_inactive: 422,
+  spot_filled: 409,
+  missing_qualification: 422,
+  certification_missing: 422,
+  certification_expired: 422,
+  already_on_shift: 422,
+  overlapping_shift: 422,
+  too_many_hours: 422,
+  too_little_rest: 422,
+
+  // Spots
+  schedule_changed: 409,
+  not_your_spot: 403,
+} as const;
+
+export type RefusalCode = keyof typeof REFUSAL_STATUS;
+
+/** A refusal as the server makes it. Clients read `Refusal`, since a newer server may know more codes. */
+export type Reason = Refusal & { code: RefusalCode };

@@ -1,0 +1,17 @@
+import { earlierOf, HOUR, type Instant, laterOf, timeBetween } from './instant';
+
+/** Half-open: hours that end at 07:00 do not hold 07:00. */
+export type Hours = { start: Instant; end: Instant };
+
+export function overlaps(a: Hours, b: Hours): boolean {
+  return a.start < b.end && b.start < a.end;
+}
+
+export function lengthInHours(hours: Hours): number {
+  return timeBetween(hours.start, hours.end) / HOUR;
+}
+
+/** The shortest hours that hold both. */
+export function spanOf(a: Hours, b: Hours): Hours {
+  return { start: earlierOf(a.start, b.start), end: laterOf(a.end, b.end) };
+}
