@@ -35,13 +35,18 @@ export type LocalNotification = {
   target: NotificationTarget;
 };
 
+export type ScheduledNotification = LocalNotification & { at: Date };
+
 export type Notifications = {
   readPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   openSystemSettings(): Promise<void>;
+  /** Takes the place of a scheduled notification with the same id. */
   show(notification: LocalNotification): Promise<void>;
-  /** Replaces everything that was scheduled before. */
-  replaceScheduled(notifications: (LocalNotification & { at: Date })[]): Promise<void>;
+  /** What is scheduled and has not been shown yet. */
+  readScheduledIds(): Promise<string[]>;
+  /** Replaces everything that was scheduled before. Answers with the ids that the phone took on. */
+  replaceScheduled(notifications: ScheduledNotification[]): Promise<string[]>;
   /** Removes what is shown and what is scheduled. */
   clear(): Promise<void>;
   /** Also reports the tap that opened the app. */
