@@ -22,6 +22,7 @@ export const tradeSchema = z.object({
   fromName: z.string(),
   toMemberId: idSchema.nullable().describe('The picker, or the one person whom it is offered to'),
   toName: z.string().nullable(),
+  isToOnePerson: z.boolean(),
   state: z.enum(['offered', 'pending', 'completed', 'cancelled']),
   declineReason: z.string().nullable(),
   createdAt: instantSchema,
@@ -29,7 +30,7 @@ export const tradeSchema = z.object({
   returnSpot: spotSummarySchema.nullable().describe('In a swap, what the giver takes in return'),
   refusal: refusalSchema
     .nullable()
-    .describe('Null when the caller may pick up the offer, or decide the pending trade'),
+    .describe('Null when the caller may pick up the offer, or approve the pending trade'),
   history: z.array(tradeEventSchema),
 });
 export type Trade = z.infer<typeof tradeSchema>;

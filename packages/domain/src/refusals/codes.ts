@@ -27,7 +27,25 @@ export const REFUSAL_STATUS = {
 
   // Spots
   schedule_changed: 409,
-  not_your_spot: 403,
+  not_your_spot: 422,
+  parts_not_allowed: 422,
+  part_outside_spot: 422,
+  part_too_short: 422,
+
+  // Trades
+  already_in_trade: 409,
+  trade_changed: 409,
+  too_late_to_trade: 422,
+  own_offer: 422,
+  not_your_offer: 422,
+  offered_to_another: 422,
+  own_trade: 422,
+
+  // On duty
+  clock_in_not_open: 422,
+  not_clocked_in: 422,
+  report_too_late: 422,
+  report_exists: 409,
 } as const;
 
 export type RefusalCode = keyof typeof REFUSAL_STATUS;

@@ -5,17 +5,15 @@ import type { Reason } from './codes';
 /** Whether the reason is read by the member whom it is about, or by someone else. */
 export type Reader = 'self' | 'other';
 
-const pronouns = {
-  self: { subject: 'You', object: 'you', owner: 'your', Owner: 'Your' },
-  other: { subject: 'They', object: 'them', owner: 'their', Owner: 'Their' },
-};
+const whom = { self: 'you', other: 'them' };
 
 export function shiftEnded(): Reason {
   return { code: 'shift_ended', message: 'This shift has ended' };
 }
 
 export function memberInactive(reader: Reader): Reason {
-  return { code: 'member_inactive', message: `${pronouns[reader].Owner} membership is inactive` };
+  const message = reader === 'self' ? 'Your membership is inactive' : 'Membership is inactive';
+  return { code: 'member_inactive', message };
 }
 
 export function spotFilled(): Reason {
@@ -26,13 +24,17 @@ export function missingQualification(names: string[]): Reason {
   return { code: 'missing_qualification', message: `Requires ${listOf(names)}` };
 }
 
+function certification(reader: Reader, name: string): string {
+  return reader === 'self' ? `Your ${name} certification` : `${name} certification`;
+}
+
 export function certificationMissing(reader: Reader, name: string): Reason {
-  const message = `${pronouns[reader].Owner} ${name} certification is not on file`;
+  const message = `${certification(reader, name)} is not on file`;
   return { code: 'certification_missing', message };
 }
 
 function certificationLapses(reader: Reader, name: string, when: string): Reason {
-  const message = `${pronouns[reader].Owner} ${name} certification ${when}`;
+  const message = `${certification(reader, name)} ${when}`;
   return { code: 'certification_expired', message };
 }
 
@@ -60,13 +62,14 @@ export function expiresDuringShift(reader: Reader, name: string, expiresOn: stri
 }
 
 export function alreadyOnShift(reader: Reader): Reason {
-  const message = `${pronouns[reader].subject} are already on this shift`;
+  const message = reader === 'self' ? 'You are already on this shift' : 'Already on this shift';
   return { code: 'already_on_shift', message };
 }
 
 export function overlapsShift(reader: Reader, shiftName: string, date: string): Reason {
   const shift = /\bshift$/i.test(shiftName) ? shiftName : `${shiftName} shift`;
-  const message = `Overlaps ${pronouns[reader].owner} ${shift} on ${formatDate(date, 'monthAndDay')}`;
+  const whose = reader === 'self' ? 'your' : 'their';
+  const message = `Overlaps ${whose} ${shift} on ${formatDate(date, 'monthAndDay')}`;
   return { code: 'overlapping_shift', message };
 }
 
@@ -77,12 +80,17 @@ export function overlapsElsewhere(reader: Reader): Reason {
 
 export function tooManyHours(reader: Reader, hours: number, limit: number): Reason {
   const length = countOf(Math.ceil(hours * 10) / 10, 'hour');
-  const message = `This would put ${pronouns[reader].object} on duty for ${length} straight; the limit is ${limit}`;
+  const message = `This would put ${whom[reader]} on duty for ${length} straight; the limit is ${limit}`;
   return { code: 'too_many_hours', message };
 }
 
 export function tooLittleRest(reader: Reader, hours: number, minimum: number): Reason {
   const rest = countOf(Math.floor(hours * 10) / 10, 'hour');
-  const message = `This would leave ${pronouns[reader].object} ${rest} of rest after a full stretch on duty; the minimum is ${minimum}`;
+  const message = `This would leave ${whom[reader]} ${rest} of rest after a full stretch on duty; the minimum is ${minimum}`;
   return { code: 'too_little_rest', message };
+}
+
+/** A reason that is about someone other than its reader: "June Park: Requires Medic". */
+export function concerning(name: string, reason: Reason): Reason {
+  return { code: reason.code, message: `${name}: ${reason.message}` };
 }

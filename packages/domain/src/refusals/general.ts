@@ -26,6 +26,11 @@ export function invalidInput(fields: Record<string, string>): Reason {
   return { code: 'invalid_input', message: faults.join('; '), fields };
 }
 
+/** A form's one value is at fault, for a reason that reads well by itself. */
+export function faultyField(field: string, message: string): Reason {
+  return { code: 'invalid_input', message, fields: { [field]: message } };
+}
+
 export function departmentRequired(): Reason {
   return { code: 'department_required', message: 'Choose a department with X-Department-Id' };
 }

@@ -1,3 +1,6 @@
+import type { Hours } from '../time/hours';
+import type { Instant } from '../time/instant';
+
 export type TradeState = 'offered' | 'pending' | 'completed' | 'cancelled';
 
 export const TRADE_STEPS = [
@@ -35,4 +38,12 @@ export function stateAfter(state: TradeState, step: TradeStep): TradeState | nul
 
 export function isLive(state: TradeState): state is 'offered' | 'pending' {
   return state === 'offered' || state === 'pending';
+}
+
+type TimedTrade = { state: TradeState; spot: Hours; returnSpot: Hours | null };
+
+/** A live trade reads as cancelled once a shift in it starts, whether or not a job has said so yet. */
+export function stateAt({ state, spot, returnSpot }: TimedTrade, now: Instant): TradeState {
+  const hasStarted = spot.start <= now || (returnSpot !== null && returnSpot.start <= now);
+  return isLive(state) && hasStarted ? 'cancelled' : state;
 }

@@ -2,7 +2,7 @@ import type { Hours } from '../time/hours';
 import { addTime, HOUR, type Instant, laterOf, MINUTE } from '../time/instant';
 
 const UNDO_TIME = 5 * MINUTE;
-const REPORT_TIME = 24 * HOUR;
+export const REPORT_TIME = 24 * HOUR;
 const CLOCK_SLACK = 5 * MINUTE;
 
 export function isWithin(window: Hours, now: Instant): boolean {

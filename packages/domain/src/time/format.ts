@@ -10,6 +10,7 @@ const dateStyles = {
   weekdayAndDay: 'EEEE d',
   monthAndDay: 'MMM d',
   monthAndYear: 'MMMM yyyy',
+  shortMonthAndYear: 'MMM yyyy',
   short: 'EEE, MMM d',
   long: 'EEEE, MMMM d',
   withYear: 'MMM d, yyyy',

@@ -15,3 +15,7 @@ export function lengthInHours(hours: Hours): number {
 export function spanOf(a: Hours, b: Hours): Hours {
   return { start: earlierOf(a.start, b.start), end: laterOf(a.end, b.end) };
 }
+
+export function contains(outer: Hours, inner: Hours): boolean {
+  return outer.start <= inner.start && inner.end <= outer.end;
+}

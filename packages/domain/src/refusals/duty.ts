@@ -1,0 +1,19 @@
+import { countOf } from '../wording';
+import type { Reason } from './codes';
+
+export function clockInNotOpen(minutes: number): Reason {
+  const message = `Clock-in opens ${countOf(minutes, 'minute')} before the shift`;
+  return { code: 'clock_in_not_open', message };
+}
+
+export function notClockedIn(): Reason {
+  return { code: 'not_clocked_in', message: 'Clock in before you file a report' };
+}
+
+export function reportTooLate(): Reason {
+  return { code: 'report_too_late', message: 'Reports close 24 hours after the shift ends' };
+}
+
+export function reportExists(): Reason {
+  return { code: 'report_exists', message: 'You have already filed a report for this shift' };
+}
