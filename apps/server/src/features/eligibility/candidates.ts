@@ -1,0 +1,56 @@
+import {
+  type Candidate,
+  credentialsOf,
+  findRefusal,
+  type Hours,
+  hoursThatMatter,
+  notFound,
+  overlaps,
+  type Reader,
+  type Reason,
+  type WantedSpot,
+} from '@rigseat/domain';
+
+import type { Tx } from '../../db/transaction';
+import { Refused } from '../../refused';
+import { type CandidateRow, listCandidateRows } from './queries';
+
+export type RosterCandidate = Candidate & CandidateRow;
+
+/** Ready for any question about a spot within `hours`. Without `memberIds`, the whole roster. */
+export async function loadCandidates(
+  tx: Tx,
+  hours: Hours,
+  memberIds?: string[],
+): Promise<RosterCandidate[]> {
+  const rows = await listCandidateRows(tx, hoursThatMatter(hours, tx.department), memberIds);
+  return rows.map((row) => ({
+    ...row,
+    credentials: credentialsOf(row, tx.department.qualifications),
+  }));
+}
+
+export async function loadCandidate(
+  tx: Tx,
+  hours: Hours,
+  memberId: string,
+): Promise<RosterCandidate> {
+  const [candidate] = await loadCandidates(tx, hours, [memberId]);
+  if (!candidate) throw new Refused(notFound('member'));
+  return candidate;
+}
+
+export function refusalFor(
+  tx: Tx,
+  candidate: Candidate,
+  spot: WantedSpot,
+  reader: Reader,
+): Reason | null {
+  return findRefusal({ candidate, spot, reader, rules: tx.department, now: tx.now });
+}
+
+/** Whether to alert, list or suggest a member for a spot: they may take it, and are not marked out. */
+export function canBeAsked(tx: Tx, candidate: RosterCandidate, spot: WantedSpot): boolean {
+  const isMarkedOut = candidate.markedOut.some((hours) => overlaps(hours, spot));
+  return !isMarkedOut && refusalFor(tx, candidate, spot, 'other') === null;
+}

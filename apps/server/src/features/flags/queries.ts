@@ -1,0 +1,23 @@
+import { sql } from 'kysely';
+
+import type { Tx } from '../../db/transaction';
+
+export async function listRosterIds(tx: Tx): Promise<string[]> {
+  const members = await tx.db
+    .selectFrom('members')
+    .select('id')
+    .where('removedAt', 'is', null)
+    .execute();
+  return members.map(({ id }) => id);
+}
+
+export async function updateFlags(
+  tx: Tx,
+  flags: { id: string; flag: string | null }[],
+): Promise<void> {
+  await sql`
+    update spots set flag = next.flag
+    from json_to_recordset(${JSON.stringify(flags)}) as next (id uuid, flag text)
+    where spots.id = next.id and spots.id = any(${flags.map(({ id }) => id)})
+  `.execute(tx.db);
+}

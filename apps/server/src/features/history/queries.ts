@@ -1,0 +1,14 @@
+import type { Tx } from '../../db/transaction';
+
+type Change = {
+  /** Null when Rigseat or the certification tracker made the change. */
+  actorId: string | null;
+  /** Reads after the actor's name: "Signed up for …". */
+  summary: string;
+  reason?: string | null;
+};
+
+export async function recordHistory(tx: Tx, change: Change): Promise<void> {
+  const row = { ...change, reason: change.reason || null, at: tx.now };
+  await tx.db.insertInto('history').values(row).execute();
+}

@@ -1,0 +1,13 @@
+import { type Hours, restOf } from '@rigseat/domain';
+
+import type { Tx } from '../../db/transaction';
+import type { SpotRow } from '../spots/queries';
+import { insertPart, setSpotHours } from './queries';
+
+/** Shrinks a locked spot to `kept`. Its other hours become new parts with the same assignee, which are returned. */
+export async function splitSpot(tx: Tx, spot: SpotRow, kept: Hours): Promise<SpotRow[]> {
+  const newParts: SpotRow[] = [];
+  for (const hours of restOf(spot, kept)) newParts.push(await insertPart(tx, spot, hours));
+  if (newParts.length > 0) await setSpotHours(tx, spot.id, kept);
+  return newParts;
+}

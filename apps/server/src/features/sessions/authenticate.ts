@@ -1,0 +1,46 @@
+import {
+  DAY,
+  departmentRequired,
+  HOUR,
+  isOfficer,
+  type Membership,
+  notSignedIn,
+  timeBetween,
+} from '@rigseat/domain';
+
+import { Refused } from '../../refused';
+import type { Services } from '../../services';
+import { findSession, markSessionUsed, type Session } from './queries';
+import { sessionIdOf } from './token';
+
+export const LONGEST_IDLE = 60 * DAY;
+
+/** The signed-in person, as a member of the department that they are working in. */
+export type Caller = Membership & { accountId: string };
+
+/** The token only names a session. The database says who that is now, and what they may enter. */
+export async function authenticate(services: Services, token: string): Promise<Session> {
+  const sessionId = await sessionIdOf(services.sessionSecret, token);
+  const session = sessionId && (await findSession(services.db, sessionId));
+  if (!session || session.memberships.length === 0) throw new Refused(notSignedIn());
+
+  const needsSecondStep = session.memberships.some(({ role }) => isOfficer(role));
+  if (needsSecondStep && !session.passedSecondStep) throw new Refused(notSignedIn());
+
+  const now = services.clock.now();
+  const idle = timeBetween(session.lastUsedAt, now);
+  if (idle >= LONGEST_IDLE) throw new Refused(notSignedIn());
+  if (idle >= HOUR) await markSessionUsed(services.db, session.id, now);
+  return session;
+}
+
+export function callerIn(session: Session, departmentId: string | undefined): Caller {
+  const { accountId, memberships } = session;
+  if (!departmentId && memberships.length > 1) throw new Refused(departmentRequired());
+
+  const membership = memberships.find(
+    (each) => !departmentId || each.departmentId === departmentId,
+  );
+  if (!membership) throw new Refused(notSignedIn());
+  return { ...membership, accountId };
+}

@@ -1,0 +1,15 @@
+import { meSchema } from '@rigseat/domain';
+
+import { accountRoute, type Route } from '../../http/route';
+
+export const sessionRoutes: Route[] = [
+  accountRoute({
+    method: 'get',
+    path: '/me',
+    summary: 'Says whose token this is, and which departments they may enter',
+    answer: meSchema,
+    async handle({ session }) {
+      return { id: session.accountId, email: session.email, memberships: session.memberships };
+    },
+  }),
+];

@@ -1,0 +1,28 @@
+import type { Tx } from '../../db/transaction';
+import { lapseTradesOn } from '../trades/lapseTrades';
+import { updateAssignees } from './queries';
+
+export type AssigneeChange = {
+  spot: { id: string; assigneeId: string | null };
+  /** Null empties the spot. */
+  memberId: string | null;
+  isOwnSignUp?: boolean;
+};
+
+/**
+ * The one way that a spot changes hands. The caller has locked the people and the spots, has
+ * checked eligibility, and tells those who come and go.
+ */
+export async function changeAssignees(tx: Tx, changes: AssigneeChange[]): Promise<void> {
+  const vacatedSpots = changes.map(({ spot }) => spot).filter((spot) => spot.assigneeId !== null);
+  await lapseTradesOn(tx, vacatedSpots, 'The schedule changed');
+
+  await updateAssignees(
+    tx,
+    changes.map(({ spot, memberId, isOwnSignUp }) => ({
+      spotId: spot.id,
+      memberId,
+      signedUpAt: isOwnSignUp ? tx.now : null,
+    })),
+  );
+}

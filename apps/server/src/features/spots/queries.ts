@@ -1,0 +1,66 @@
+import { type Selectable, sql } from 'kysely';
+
+import { addTime, DAY, type Hours, type Instant, LIMITS, notFound } from '@rigseat/domain';
+
+import { anyOf } from '../../db/anyOf';
+import type { ScheduledSpots } from '../../db/tables';
+import type { Tx } from '../../db/transaction';
+import { Refused } from '../../refused';
+
+export type SpotRow = Selectable<ScheduledSpots>;
+
+/** Every change to who holds what starts here. Read afterwards, and lock no person after a spot. */
+export async function lockPeopleThenSpots(
+  tx: Tx,
+  memberIds: (string | null)[],
+  spotIds: (string | null)[],
+): Promise<void> {
+  await sql`select lock_people_then_spots(${memberIds}, ${spotIds})`.execute(tx.db);
+}
+
+function selectSpots(tx: Tx) {
+  return tx.db
+    .selectFrom('scheduledSpots')
+    .selectAll()
+    .orderBy(sql`shift_start, is_home_shift, station, shift_id, position, start`);
+}
+
+export async function getSpot(tx: Tx, spotId: string): Promise<SpotRow> {
+  const spot = await selectSpots(tx).where('id', '=', spotId).executeTakeFirst();
+  if (!spot) throw new Refused(notFound('spot'));
+  return spot;
+}
+
+export function listSpotsOfShifts(tx: Tx, shiftIds: string[]): Promise<SpotRow[]> {
+  return selectSpots(tx).where('shiftId', '=', anyOf(shiftIds)).execute();
+}
+
+/** Every spot of the shifts that overlap `hours`. */
+export function listSpotsDuring(tx: Tx, hours: Hours, station?: string): Promise<SpotRow[]> {
+  // No shift that started earlier can still be running, and the bound lets the index be used.
+  const earliestStart = addTime(hours.start, -(LIMITS.shiftDays + 1) * DAY);
+  const during = selectSpots(tx)
+    .where('shiftStart', '>', earliestStart)
+    .where('shiftStart', '<', hours.end)
+    .where('shiftEnd', '>', hours.start);
+  return (station ? during.where('station', '=', station) : during).execute();
+}
+
+/** The spots that these members hold and that have not ended. */
+export function listSpotsHeldBy(tx: Tx, memberIds: string[]): Promise<SpotRow[]> {
+  return selectSpots(tx)
+    .where('assigneeId', '=', anyOf(memberIds))
+    .where('end', '>', tx.now)
+    .execute();
+}
+
+type NewAssignee = { spotId: string; memberId: string | null; signedUpAt: Instant | null };
+
+export async function updateAssignees(tx: Tx, assignees: NewAssignee[]): Promise<void> {
+  await sql`
+    update spots set assignee_id = next."memberId", signed_up_at = next."signedUpAt", flag = null
+    from json_to_recordset(${JSON.stringify(assignees)})
+      as next ("spotId" uuid, "memberId" uuid, "signedUpAt" timestamptz)
+    where spots.id = next."spotId" and spots.id = any(${assignees.map(({ spotId }) => spotId)})
+  `.execute(tx.db);
+}

@@ -1,0 +1,32 @@
+import { describeSpot, findPartRefusal, type Part, type Shift } from '@rigseat/domain';
+
+import type { Tx } from '../../db/transaction';
+import { Refused } from '../../refused';
+import { loadCandidate, refusalFor } from '../eligibility/candidates';
+import { recordHistory } from '../history/queries';
+import { readShift } from '../months/readShift';
+import { findPart } from '../parts/findPart';
+import { splitSpot } from '../parts/splitSpot';
+import type { Caller } from '../sessions/authenticate';
+import { changeAssignees } from './changeAssignees';
+import { lockPeopleThenSpots } from './queries';
+
+export async function signUp(tx: Tx, caller: Caller, spotId: string, part: Part): Promise<Shift> {
+  await lockPeopleThenSpots(tx, [caller.memberId], [spotId]);
+  const { spot, wanted } = await findPart(tx, spotId, part);
+  const isRepeat = spot.assigneeId === caller.memberId;
+  if (isRepeat) return readShift(tx, caller, spot.shiftId);
+
+  const candidate = await loadCandidate(tx, wanted, caller.memberId);
+  const refusal =
+    refusalFor(tx, candidate, wanted, 'self') ?? findPartRefusal(spot, wanted, tx.department);
+  if (refusal) throw new Refused(refusal);
+
+  await splitSpot(tx, spot, wanted);
+  await changeAssignees(tx, [{ spot, memberId: caller.memberId, isOwnSignUp: true }]);
+  await recordHistory(tx, {
+    actorId: caller.memberId,
+    summary: `Signed up for ${describeSpot(wanted, tx.department.timezone)}`,
+  });
+  return readShift(tx, caller, spot.shiftId);
+}

@@ -1,0 +1,28 @@
+import { sql } from 'kysely';
+
+import type { Station } from '@rigseat/domain';
+
+import type { Tx } from '../../db/transaction';
+
+const byName = new Intl.Collator('en-US', { numeric: true });
+
+export async function listStations(tx: Tx): Promise<Station[]> {
+  const stations = await tx.db
+    .selectFrom('stations')
+    .select(['id', 'name'])
+    .where('removedAt', 'is', null)
+    .execute();
+  return stations.sort((a, b) => byName.compare(a.name, b.name));
+}
+
+/** A name that is new adds the station, and one that was removed brings it back. */
+export function findOrAddStation(tx: Tx, name: string): Promise<Station> {
+  return tx.db
+    .insertInto('stations')
+    .values({ name })
+    .onConflict((conflict) =>
+      conflict.expression(sql`department_id, lower(name)`).doUpdateSet({ removedAt: null }),
+    )
+    .returning(['id', 'name'])
+    .executeTakeFirstOrThrow();
+}

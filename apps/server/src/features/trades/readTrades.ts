@@ -1,0 +1,79 @@
+import {
+  addTime,
+  DAY,
+  isOfficer,
+  notFound,
+  type Reason,
+  stateAt,
+  timeBetween,
+  type Trade,
+} from '@rigseat/domain';
+
+import type { Tx } from '../../db/transaction';
+import { Refused } from '../../refused';
+import { listOfficerIds } from '../alerts/queries';
+import type { Caller } from '../sessions/authenticate';
+import { summarize } from '../spots/summarize';
+import { findDeciderRefusal, findExchangeRefusal, findPickUpRefusal } from './judge';
+import { loadParties, maySee } from './parties';
+import { getTrade, listLiveTrades, listTradesOf, type TradeRow } from './queries';
+
+const ENDED_TRADES_SHOWN_FOR = 60 * DAY;
+
+/** The trades as this caller sees them now, soonest shift first. */
+async function presentTrades(tx: Tx, caller: Caller, trades: TradeRow[]): Promise<Trade[]> {
+  const offers = trades.filter((trade) => stateAt(trade, tx.now) === 'offered');
+  const toDecide = trades.filter(
+    (trade) => stateAt(trade, tx.now) === 'pending' && isOfficer(caller.role),
+  );
+  const parties = await loadParties(tx, caller, [...offers, ...toDecide]);
+  const officerIds = toDecide.length > 0 ? await listOfficerIds(tx) : [];
+
+  function refusalOf(trade: TradeRow): Reason | null {
+    if (!toDecide.includes(trade)) return findPickUpRefusal(tx, caller, trade, parties);
+    return (
+      findDeciderRefusal(caller, trade, officerIds) ??
+      findExchangeRefusal(tx, caller, trade, parties)
+    );
+  }
+
+  return trades
+    .toSorted((a, b) => timeBetween(b.spot.start, a.spot.start))
+    .map((trade) => ({
+      ...trade,
+      state: stateAt(trade, tx.now),
+      spot: summarize(trade.spot),
+      returnSpot: trade.returnSpot && summarize(trade.returnSpot),
+      refusal: refusalOf(trade),
+    }));
+}
+
+export async function readTrade(tx: Tx, caller: Caller, tradeId: string): Promise<Trade> {
+  const row = await getTrade(tx, tradeId);
+  const [trade] = await presentTrades(tx, caller, maySee(caller, row) ? [row] : []);
+  if (!trade) throw new Refused(notFound('trade'));
+  return trade;
+}
+
+export async function readGiveaways(tx: Tx, caller: Caller): Promise<Trade[]> {
+  const offers = (await listLiveTrades(tx, 'offered'))
+    .filter(
+      (trade) => stateAt(trade, tx.now) === 'offered' && trade.fromMemberId !== caller.memberId,
+    )
+    .filter((trade) => !trade.isToOnePerson || trade.toMemberId === caller.memberId);
+  return presentTrades(tx, caller, offers);
+}
+
+export async function readApprovals(tx: Tx, caller: Caller): Promise<Trade[]> {
+  const trades = await listLiveTrades(tx, 'pending');
+  return presentTrades(
+    tx,
+    caller,
+    trades.filter((trade) => stateAt(trade, tx.now) === 'pending'),
+  );
+}
+
+export async function readMyTrades(tx: Tx, caller: Caller): Promise<Trade[]> {
+  const since = addTime(tx.now, -ENDED_TRADES_SHOWN_FOR);
+  return presentTrades(tx, caller, await listTradesOf(tx, caller.memberId, since));
+}

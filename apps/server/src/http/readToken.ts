@@ -1,0 +1,5 @@
+import type { Request } from 'express';
+
+export function readToken(request: Request): string {
+  return /^Bearer (.+)$/i.exec(request.get('authorization') ?? '')?.[1] ?? '';
+}
