@@ -1,0 +1,31 @@
+@font-face {
+  font-family: Montserrat-Regular;
+  src: url('../../src/assets/fonts/Montserrat-Regular.ttf');
+}
+
+@font-face {
+  font-family: Montserrat-Medium;
+  src: url('../../src/assets/fonts/Montserrat-Medium.ttf');
+}
+
+@font-face {
+  font-family: Montserrat-SemiBold;
+  src: url('../../src/assets/fonts/Montserrat-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: Montserrat-Bold;
+  src: url('../../src/assets/fonts/Montserrat-Bold.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+#root {
+  display: flex;
+  overflow: hidden;
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { SuccessMessages } from './components/molecules';
+import { ServicesContext } from './context/ServicesContext';
+import { AppThemeProvider } from './context/ThemeContext';
+import { RootNavigator } from './navigation/RootNavigator';
+import { StoreProvider } from './providers/StoreProvider';
+import type { Services } from './services/types';
+
+type Props = { services: Services };
+
+export function App({ services }: Props): ReactNode {
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <StoreProvider>
+            <AppThemeProvider>
+              <RootNavigator />
+              <SuccessMessages />
+            </AppThemeProvider>
+          </StoreProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,69 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, space } from '@/assets/theme';
+import { AppText, Column, IconButton, Row } from '@/components/atoms';
+import { useColors } from '@/context/ThemeContext';
+
+type Props = {
+  title: string;
+  /** Leave it out for a sheet that is mounted only while it is open. */
+  isOpen?: boolean;
+  /** Called by the close button, a tap outside and Android's back button. */
+  onClose: () => void;
+  children: ReactNode;
+  /** Stays in view while the rest scrolls: the sheet's main button. */
+  footer?: ReactNode;
+};
+
+export function BottomSheet({ title, isOpen = true, onClose, children, footer }: Props): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+        {/* The modal fills this view, which ends where the keyboard begins. */}
+        <View style={styles.layer}>
+          <Modal
+            contentContainerStyle={[
+              styles.sheet,
+              { backgroundColor: colors.card, paddingBottom: insets.bottom },
+            ]}
+            onDismiss={onClose}
+            overlayAccessibilityLabel="Dismiss"
+            style={styles.placement}
+            visible={isOpen}
+          >
+            <Row spread style={styles.header}>
+              <AppText role="heading" variant="header">
+                {title}
+              </AppText>
+              <IconButton icon={X} label="Close" onPress={onClose} tone="quiet" />
+            </Row>
+            <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+              <Column style={styles.section}>{children}</Column>
+            </ScrollView>
+            {footer !== undefined && <Column style={styles.section}>{footer}</Column>}
+          </Modal>
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { flex: 1, pointerEvents: 'box-none' },
+  placement: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: space.xl },
+  sheet: {
+    flexShrink: 1,
+    maxHeight: '100%',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  header: { paddingLeft: space.edge, paddingRight: space.sm, paddingVertical: space.sm },
+  section: { paddingHorizontal: space.edge, paddingBottom: space.lg },
+});

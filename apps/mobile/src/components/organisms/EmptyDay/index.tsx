@@ -1,0 +1,34 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import type { ReactNode } from 'react';
+
+import { EmptyState } from '@/components/molecules';
+import { filterShifts, type ShiftFilter } from '@/utils/month/shiftFilter';
+import { formatDate, monthOf, type Shift } from '@rigseat/domain';
+
+type Props = { date: string; shifts: Shift[]; filter: ShiftFilter };
+
+function explain({ date, shifts, filter }: Props): { title: string; hint: string } {
+  const ofMonth = shifts.filter((shift) => monthOf(shift.date) === monthOf(date));
+  if (filterShifts(ofMonth, { ...filter, onlyTakeable: false }).length === 0) {
+    return {
+      title: 'No shifts scheduled this month.',
+      hint: 'They show here once your department publishes them.',
+    };
+  }
+  if (filterShifts(ofMonth, filter).length === 0) {
+    return {
+      title: 'No spots you can take this month.',
+      hint: 'Turn the filter off to see every shift.',
+    };
+  }
+  const missing = filter.onlyTakeable ? 'spots you can take' : 'shifts';
+  return {
+    title: `No ${missing} on ${formatDate(date, 'short')}.`,
+    hint: 'Choose a day that has a bar.',
+  };
+}
+
+/** Says why the chosen day lists nothing. */
+export function EmptyDay(props: Props): ReactNode {
+  return <EmptyState icon={CalendarOff} {...explain(props)} />;
+}

@@ -1,0 +1,11 @@
+import { createContext, use } from 'react';
+
+import type { Api } from '@/data/client';
+
+export const ApiContext = createContext<Api | null>(null);
+
+export function useApi(): Api {
+  const api = use(ApiContext);
+  if (!api) throw new Error('useApi was called outside <ApiProvider>');
+  return api;
+}

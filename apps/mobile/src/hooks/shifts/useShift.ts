@@ -1,0 +1,22 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+
+import { useApi } from '@/context/ApiContext';
+import { queryKeys } from '@/data/queryKeys';
+import { fetchShift } from '@/data/services/shifts';
+import { findShiftInMonths } from '@/data/shiftCache';
+import type { ShiftDetail } from '@rigseat/domain';
+
+export function useShift(shiftId: string): UseQueryResult<ShiftDetail> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+
+  return useQuery({
+    queryKey: queryKeys.shift(shiftId),
+    queryFn: () => fetchShift(api, shiftId),
+    initialData: () => findShiftInMonths(queryClient, shiftId)?.detail,
+    initialDataUpdatedAt: () => findShiftInMonths(queryClient, shiftId)?.updatedAt,
+    // Reasons depend on the clock, so each visit asks again and starts from the newest month.
+    staleTime: 0,
+    gcTime: 0,
+  });
+}

@@ -1,0 +1,20 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+
+import { MonthScreen } from '@/screens/Root/Month';
+
+import type { TabRoutes } from './routes';
+import { TabStrip } from './TabStrip';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs(): ReactNode {
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabStrip {...props} />}
+    >
+      <Tab.Screen component={MonthScreen} name="Month" />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,35 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+import { type Persistor, persistStore } from 'redux-persist';
+
+import type { Storage } from '@/services/types';
+
+import { persisted } from './persisted';
+import { connectionSlice, savedConnectionSchema } from './slices/connection';
+import { preferencesSchema, preferencesSlice } from './slices/preferences';
+import { savedSessionSchema, sessionSlice } from './slices/session';
+
+function buildStore(storage: Storage) {
+  const reducer = {
+    connection: persisted(storage, connectionSlice, savedConnectionSchema),
+    preferences: persisted(storage, preferencesSlice, preferencesSchema),
+    session: persisted(storage, sessionSlice, savedSessionSchema),
+  };
+
+  return configureStore({
+    reducer,
+    // redux-persist's actions carry functions, and Immer already freezes the state.
+    middleware: (defaults) => defaults({ serializableCheck: false, immutableCheck: false }),
+  });
+}
+
+type Store = ReturnType<typeof buildStore>;
+
+export function openStore(storage: Storage): { store: Store; persistor: Persistor } {
+  const store = buildStore(storage);
+  return { store, persistor: persistStore(store) };
+}
+
+export const useStoreDispatch = useDispatch.withTypes<Store['dispatch']>();
+export const useStoreSelector = useSelector.withTypes<ReturnType<Store['getState']>>();
+export const useWholeStore = useStore.withTypes<Store>();

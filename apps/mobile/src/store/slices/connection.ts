@@ -1,0 +1,26 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+
+// The Date header has whole seconds and takes a while to arrive.
+const CLOCK_NOISE_MS = 5000;
+
+export const savedConnectionSchema = z.object({ clockOffsetMs: z.number() });
+
+/** The system or a failed request takes the app offline. Only an answer brings it back. */
+export const connectionSlice = createSlice({
+  name: 'connection',
+  initialState: { isOnline: true, clockOffsetMs: 0 },
+  reducers: {
+    connectionLost(connection) {
+      connection.isOnline = false;
+    },
+    serverAnswered(connection, { payload }: PayloadAction<{ clockOffsetMs: number }>) {
+      connection.isOnline = true;
+      if (Math.abs(payload.clockOffsetMs - connection.clockOffsetMs) > CLOCK_NOISE_MS) {
+        connection.clockOffsetMs = payload.clockOffsetMs;
+      }
+    },
+  },
+});
+
+export const { connectionLost, serverAnswered } = connectionSlice.actions;

@@ -1,0 +1,7 @@
+import type { Role } from '@rigseat/domain';
+
+export const roleNames: Record<Role, string> = {
+  member: 'Member',
+  officer: 'Officer',
+  admin: 'Admin',
+};

@@ -1,0 +1,68 @@
+import { render } from '@testing-library/react-native';
+
+import { App } from '@/App';
+import { openStore } from '@/store';
+import { departmentChosen, signedIn } from '@/store/slices/session';
+
+import { createFakeBackgroundSync } from '../dev/standIns/fakeBackgroundSync';
+import { createFakeNotifications } from '../dev/standIns/fakeNotifications';
+import { createStoredTokenStore } from '../dev/standIns/storedTokenStore';
+import { FakeDatePicker } from './fakes/FakeDatePicker';
+import { createFakePushGateway } from './fakes/fakePushGateway';
+import { createMemoryStorage } from './fakes/memoryStorage';
+import { createNetwork } from './fakes/network';
+import { server } from './server';
+
+const networks = [];
+afterEach(() => networks.splice(0).forEach((network) => network.close()));
+
+/** A phone on which the app is not open yet. With a member, they signed in on it earlier. */
+export async function aPhone(member) {
+  const network = await createNetwork(server.url());
+  networks.push(network);
+
+  const crashes = [];
+  const services = {
+    serverUrl: network.url,
+    connectivity: network.connectivity,
+    storage: createMemoryStorage(),
+    tokenStore: createStoredTokenStore(createMemoryStorage()),
+    notifications: createFakeNotifications('granted'),
+    pushGateway: createFakePushGateway(),
+    backgroundSync: createFakeBackgroundSync(),
+    crashReporter: { recordError: (error) => crashes.push(error) },
+    DatePicker: FakeDatePicker,
+  };
+  if (member) await rememberSession(services, member);
+
+  const phone = {
+    ...services,
+    network,
+    crashes,
+    /** The queries of this phone alone, for a test with two. */
+    screen: undefined,
+    /** A cold start: only what the phone has stored carries over. */
+    start() {
+      phone.screen?.unmount();
+      phone.screen = render(<App services={services} />);
+    },
+  };
+  return phone;
+}
+
+/** Opens the app on a new phone: at Month for a member, and at Sign-in without one. */
+export async function openApp(member) {
+  const phone = await aPhone(member);
+  phone.start();
+  return phone;
+}
+
+async function rememberSession({ storage, tokenStore }, member) {
+  const { store, persistor } = openStore(storage);
+  const account = await member.get('/me');
+
+  store.dispatch(signedIn({ token: member.token, account }));
+  store.dispatch(departmentChosen(member.departmentId));
+  await persistor.flush();
+  await tokenStore.save(member.token);
+}
