@@ -1,9 +1,12 @@
+import { authRoutes } from './features/auth/routes';
+import { coverRoutes } from './features/cover/routes';
 import { departmentRoutes } from './features/departments/routes';
 import { dutyRoutes } from './features/duty/routes';
 import { healthRoutes } from './features/health/routes';
 import { monthRoutes } from './features/months/routes';
 import { sessionRoutes } from './features/sessions/routes';
 import { spotRoutes } from './features/spots/routes';
+import { staffingRoutes } from './features/staffing/routes';
 import { stationRoutes } from './features/stations/routes';
 import { tradeRoutes } from './features/trades/routes';
 import type { Route } from './http/route';
@@ -13,8 +16,11 @@ export const routes: Route[] = [
   ...spotRoutes,
   ...tradeRoutes,
   ...dutyRoutes,
+  ...staffingRoutes,
+  ...coverRoutes,
   ...sessionRoutes,
   ...departmentRoutes,
   ...stationRoutes,
+  ...authRoutes,
   ...healthRoutes,
 ];

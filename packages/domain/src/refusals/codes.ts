@@ -13,6 +13,25 @@ export const REFUSAL_STATUS = {
   server_error: 500,
   database_unavailable: 503,
 
+  // Accounts
+  wrong_credentials: 401,
+  wrong_code: 401,
+  code_expired: 401,
+  sign_in_expired: 401,
+  unknown_key: 401,
+  not_invited: 403,
+  not_from_website: 403,
+  link_expired: 422,
+  too_many_tries: 429,
+  code_not_sent: 503,
+
+  // Roster and set-up
+  already_joined: 409,
+  no_address: 422,
+  last_admin: 422,
+  still_in_use: 422,
+  list_full: 422,
+
   // Eligibility
   shift_ended: 422,
   member_inactive: 422,
@@ -28,6 +47,8 @@ export const REFUSAL_STATUS = {
   // Spots
   schedule_changed: 409,
   not_your_spot: 422,
+  too_late_to_withdraw: 422,
+  marked_out: 422,
   parts_not_allowed: 422,
   part_outside_spot: 422,
   part_too_short: 422,

@@ -58,3 +58,11 @@ export async function insertSession(
 export async function markSessionUsed(db: Db, sessionId: string, now: Instant): Promise<void> {
   await db.updateTable('sessions').set({ lastUsedAt: now }).where('id', '=', sessionId).execute();
 }
+
+export async function deleteSession(db: Db, sessionId: string): Promise<void> {
+  await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+}
+
+export async function deleteSessionsOf(db: Db, accountId: string): Promise<void> {
+  await db.deleteFrom('sessions').where('accountId', '=', accountId).execute();
+}
