@@ -1,6 +1,8 @@
 /** Whatever a change to the schedule can alter sits under `schedule`, and is refreshed with it. */
 export const queryKeys = {
   me: ['me'],
+  sync: ['sync'],
+  alerts: ['alerts'],
   department: ['department'],
   schedule: ['schedule'],
   stations: ['schedule', 'stations'],
@@ -8,4 +10,16 @@ export const queryKeys = {
   month: (month: string, station: string | null) => ['schedule', 'month', month, station] as const,
   shifts: ['schedule', 'shift'],
   shift: (shiftId: string) => ['schedule', 'shift', shiftId] as const,
+  upcomingShifts: ['schedule', 'upcomingShifts'],
+  pastShifts: ['schedule', 'pastShifts'],
+  monthHours: ['schedule', 'monthHours'],
+  myTrades: ['schedule', 'myTrades'],
+  giveaways: ['schedule', 'giveaways'],
+  approvals: ['schedule', 'approvals'],
+  report: (spotId: string) => ['schedule', 'report', spotId] as const,
+  alerts: ['schedule', 'alerts'],
+  certifications: ['schedule', 'certifications'],
+  prefs: ['prefs'],
+  timeAway: ['timeAway'],
+  calendarLink: ['calendarLink'],
 } as const;

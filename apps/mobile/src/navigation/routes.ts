@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Instant, SpotSummary } from '@rigseat/domain';
+
 export type TabRoutes = {
   Month: undefined;
   MyShifts: undefined;
@@ -18,6 +20,11 @@ export type StackRoutes = {
   // Signed in
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ShiftDetail: { shiftId: string };
+  ReportForm: { spot: SpotSummary; clockedInAt: Instant };
+  FiledReport: { spot: SpotSummary };
+  Approvals: undefined;
+  TimeAway: undefined;
+  CalendarSubscription: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -5,6 +5,7 @@ export * from './Button';
 export * from './Card';
 export * from './Column';
 export * from './Entrance';
+export * from './FieldError';
 export * from './FillBar';
 export * from './HelpBadge';
 export * from './Icon';

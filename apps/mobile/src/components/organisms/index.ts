@@ -4,6 +4,8 @@ export * from './HomeShiftCard';
 export * from './MonthArrows';
 export * from './MonthCalendar';
 export * from './MonthGrid';
+export { PermissionPrompt } from './PermissionPrompt';
 export * from './ShiftSummaryCard';
 export * from './SpotRow';
 export * from './StationPicker';
+export * from './TradeActionDialog';

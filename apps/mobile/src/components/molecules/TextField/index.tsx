@@ -3,7 +3,7 @@ import { type TextInput as NativeTextInput, StyleSheet, View } from 'react-nativ
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { radius, size, space } from '@/assets/theme';
-import { AppText, Column } from '@/components/atoms';
+import { AppText, Column, FieldError } from '@/components/atoms';
 import { useColors, useThemeName } from '@/context/ThemeContext';
 
 export type TextFieldProps = Omit<TextInputProps, 'error' | 'label' | 'ref'> & {
@@ -39,11 +39,7 @@ export function TextField({ label, error, hint, accessory, ...input }: TextField
         />
         <View style={styles.accessory}>{accessory}</View>
       </View>
-      {error !== undefined && (
-        <AppText aria-live="polite" role="alert" tone="danger" variant="caption">
-          {error}
-        </AppText>
-      )}
+      <FieldError message={error} />
       {hint !== undefined && (
         <AppText tone="quiet" variant="caption">
           {hint}

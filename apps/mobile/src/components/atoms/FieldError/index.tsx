@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '../AppText';
+
+type Props = { message: string | undefined };
+
+export function FieldError({ message }: Props): ReactNode {
+  if (message === undefined) return null;
+
+  return (
+    <AppText aria-live="polite" role="alert" tone="danger" variant="caption">
+      {message}
+    </AppText>
+  );
+}

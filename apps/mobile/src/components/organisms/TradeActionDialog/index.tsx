@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { ConfirmDialog } from '@/components/molecules';
+import { useDepartment } from '@/context/DepartmentContext';
+import { useTradeAction } from '@/hooks/trades/useTradeWrites';
+
+import { questionFor, type TradeIntent } from './questions';
+
+type Props = { intent: TradeIntent; onClose: () => void };
+
+/** Asks, then acts. Mount it outside the list, so that a refusal outlives the row that it is about. */
+export function TradeActionDialog({ intent, onClose }: Props): ReactNode {
+  const department = useDepartment();
+  const write = useTradeAction(intent.action);
+
+  return (
+    <ConfirmDialog
+      {...questionFor(intent, department)}
+      busy={write.isBusy}
+      cancelLabel={write.error ? 'Close' : 'Not now'}
+      disabled={write.isOffline}
+      error={write.error}
+      onCancel={onClose}
+      onConfirm={() => write.run(intent.trade.id, onClose)}
+    />
+  );
+}
+
+export type { TradeIntent };

@@ -1,0 +1,37 @@
+import type { ApproveBody, DeclineBody, OfferBody, Trade, TradeList } from '@rigseat/domain';
+
+import type { Api } from '../client';
+
+/** What a member can do to a trade, by the last word of its address. */
+export type TradeAction = 'pick-up' | 'turn-down' | 'back-out' | 'cancel';
+
+export type Approval = ApproveBody & { tradeId: string };
+export type Decline = DeclineBody & { tradeId: string };
+
+export async function fetchGiveaways(api: Api): Promise<TradeList> {
+  return (await api.get<TradeList>('/giveaways')).data;
+}
+
+export async function fetchMyTrades(api: Api): Promise<TradeList> {
+  return (await api.get<TradeList>('/me/trades')).data;
+}
+
+export async function fetchApprovals(api: Api): Promise<TradeList> {
+  return (await api.get<TradeList>('/approvals')).data;
+}
+
+export async function offerSpot(api: Api, body: OfferBody): Promise<Trade> {
+  return (await api.post<Trade>('/trades', body)).data;
+}
+
+export async function actOnTrade(api: Api, tradeId: string, action: TradeAction): Promise<Trade> {
+  return (await api.post<Trade>(`/trades/${tradeId}/${action}`)).data;
+}
+
+export async function approveTrade(api: Api, { tradeId, ...body }: Approval): Promise<Trade> {
+  return (await api.post<Trade>(`/trades/${tradeId}/approve`, body)).data;
+}
+
+export async function declineTrade(api: Api, { tradeId, ...body }: Decline): Promise<Trade> {
+  return (await api.post<Trade>(`/trades/${tradeId}/decline`, body)).data;
+}
