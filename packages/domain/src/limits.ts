@@ -8,4 +8,5 @@ export const LIMITS = {
   shiftDays: 7,
   spotsPerShift: 50,
   publishDays: 400,
+  qualifications: 100,
 } as const;

@@ -1,2 +1,13 @@
+export * from './accounts';
 // What only the website and the server need. It stays out of the phone's bundle.
-export {};
+export * from './cycles';
+export * from './members';
+export * from './patterns';
+export * from './publications';
+export * from './publishRules';
+export * from './setUp';
+export * from './shiftRules';
+export * from './shifts';
+export * from './templates';
+export * from './tracker';
+export * from './wallHours';
