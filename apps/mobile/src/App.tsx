@@ -6,6 +6,7 @@ import { SuccessMessages } from './components/molecules';
 import { ServicesContext } from './context/ServicesContext';
 import { AppThemeProvider } from './context/ThemeContext';
 import { RootNavigator } from './navigation/RootNavigator';
+import { CrashBoundary } from './providers/CrashBoundary';
 import { StoreProvider } from './providers/StoreProvider';
 import type { Services } from './services/types';
 
@@ -18,7 +19,9 @@ export function App({ services }: Props): ReactNode {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StoreProvider>
             <AppThemeProvider>
-              <RootNavigator />
+              <CrashBoundary>
+                <RootNavigator />
+              </CrashBoundary>
               <SuccessMessages />
             </AppThemeProvider>
           </StoreProvider>

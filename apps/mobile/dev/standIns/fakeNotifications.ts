@@ -1,3 +1,4 @@
+import { createTapRelay } from '@/services/tapRelay';
 import type {
   LocalNotification,
   NotificationPermission,
@@ -17,14 +18,15 @@ type FakeNotifications = Notifications & {
 
 /** Keeps in memory what a phone would show. */
 export function createFakeNotifications(permission: NotificationPermission): FakeNotifications {
-  const tapHandlers = new Set<(target: NotificationTarget) => void>();
+  const taps = createTapRelay();
+  let tapCount = 0;
 
   const fake: FakeNotifications = {
     permission,
     answer: 'granted',
     shown: [],
     scheduled: [],
-    tap: (target) => tapHandlers.forEach((handler) => handler(target)),
+    tap: (target) => taps.report(`tap ${++tapCount}`, target),
 
     readPermission: async () => fake.permission,
     async requestPermission() {
@@ -47,10 +49,7 @@ export function createFakeNotifications(permission: NotificationPermission): Fak
       fake.shown = [];
       fake.scheduled = [];
     },
-    onTap(handler) {
-      tapHandlers.add(handler);
-      return () => tapHandlers.delete(handler);
-    },
+    onTap: taps.subscribe,
   };
   return fake;
 }

@@ -1,5 +1,7 @@
 import axios, { type AxiosInstance, type AxiosResponse, isAxiosError, isCancel } from 'axios';
 
+import type { CrashReporter } from '@/services/types';
+import { reportFailedCall } from '@/utils/crashReports';
 import { refusalSchema } from '@rigseat/domain';
 
 import { Refused, Unreachable } from './errors';
@@ -10,6 +12,7 @@ export type Api = AxiosInstance;
 
 type Options = {
   serverUrl: string;
+  crashReporter: CrashReporter;
   token?: string | null;
   departmentId?: string | null;
   /** Called for each answer of our server, a refusal included, with the time on its clock. */
@@ -25,7 +28,14 @@ function toFailure(response: AxiosResponse | undefined): Refused | Unreachable {
 }
 
 /** Its calls fail with `Refused` or `Unreachable`, neither of which holds the token or the request. */
-export function createApi({ serverUrl, token, departmentId, onAnswer, onFailure }: Options): Api {
+export function createApi({
+  serverUrl,
+  crashReporter,
+  token,
+  departmentId,
+  onAnswer,
+  onFailure,
+}: Options): Api {
   const api = axios.create({
     baseURL: serverUrl,
     timeout: TIMEOUT_MS,
@@ -41,6 +51,11 @@ export function createApi({ serverUrl, token, departmentId, onAnswer, onFailure 
     if (!isAxiosError(error)) throw error;
     const { response } = error;
     if (isCancel(error)) throw error;
+
+    if (response && response.status >= 500) {
+      const { method = '', url = '' } = response.config;
+      reportFailedCall(crashReporter, { method, url, status: response.status });
+    }
 
     const failure = toFailure(response);
     if (response && failure instanceof Refused) noteAnswer(response);

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
 const FRESH_MS = 30_000;
 
@@ -10,8 +10,10 @@ export type ScreenQuery<Data = unknown> = {
   refetch: () => Promise<unknown>;
 };
 
-export function createQueryClient(): QueryClient {
+export function createQueryClient(onError?: (error: Error) => void): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({ onError }),
+    mutationCache: new MutationCache({ onError }),
     defaultOptions: {
       // What was once read stays, since the phone may be offline for days.
       queries: { networkMode: 'always', retry: false, staleTime: FRESH_MS, gcTime: Infinity },

@@ -1,8 +1,9 @@
+import type { SpotSummary } from '@rigseat/domain';
+
 /** Whatever a change to the schedule can alter sits under `schedule`, and is refreshed with it. */
 export const queryKeys = {
   me: ['me'],
   sync: ['sync'],
-  alerts: ['alerts'],
   department: ['department'],
   schedule: ['schedule'],
   stations: ['schedule', 'stations'],
@@ -22,4 +23,10 @@ export const queryKeys = {
   prefs: ['prefs'],
   timeAway: ['timeAway'],
   calendarLink: ['calendarLink'],
+  gaps: ['schedule', 'gaps'],
+  helpPreview: (spotId: string) => ['schedule', 'helpPreview', spotId] as const,
+  memberChoices: (spotId: string) => ['schedule', 'memberChoices', spotId] as const,
+  coverPlans: (spotId: string) => ['coverPlans', spotId] as const,
+  partners: (spot: SpotSummary) => ['partners', spot] as const,
+  swapChoices: (spot: SpotSummary, partnerId: string) => ['partners', spot, partnerId] as const,
 } as const;

@@ -3,6 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 
 import { toNavigationTheme } from '@/assets/theme';
 import { useThemeName } from '@/context/ThemeContext';
+import { Listeners } from '@/initializers/Listeners';
 import { ApiProvider } from '@/providers/ApiProvider';
 import { DepartmentProvider } from '@/providers/DepartmentProvider';
 import { OfflineCacheGate } from '@/providers/OfflineCacheGate';
@@ -36,6 +37,7 @@ export function RootNavigator(): ReactNode {
 
   return (
     <ApiProvider key={token ? `in ${departmentId}` : 'out'}>
+      <Listeners />
       <NavigationContainer theme={theme}>
         <ScreensOfSession />
       </NavigationContainer>

@@ -1,7 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
 
+import { PermissionPrompt } from '@/components/organisms';
+import { OverlayHost } from '@/context/OverlayContext';
 import { ShiftDetailScreen } from '@/screens/Shifts/ShiftDetail';
 
 import type { StackRoutes } from './routes';
@@ -9,14 +10,15 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-/** Sheets and dialogs are drawn at this portal host, where they can still read the department. */
+/** Sheets and dialogs are drawn here, where they can still read the department. */
 export function SignedInStack(): ReactNode {
   return (
-    <Portal.Host>
+    <OverlayHost>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen component={Tabs} name="Tabs" />
         <Stack.Screen component={ShiftDetailScreen} name="ShiftDetail" />
       </Stack.Navigator>
-    </Portal.Host>
+      <PermissionPrompt />
+    </OverlayHost>
   );
 }

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { useFollowTap } from '@/hooks/notifications/useNotificationTaps';
 import { MonthScreen } from '@/screens/Root/Month';
 
 import type { TabRoutes } from './routes';
@@ -9,6 +10,8 @@ import { TabStrip } from './TabStrip';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs(): ReactNode {
+  useFollowTap();
+
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

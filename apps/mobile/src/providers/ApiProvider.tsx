@@ -7,6 +7,7 @@ import { createApi } from '@/data/client';
 import { Unreachable } from '@/data/errors';
 import { createQueryClient } from '@/data/queryClient';
 import { useEndSession } from '@/hooks/session/useEndSession';
+import { useReportError } from '@/hooks/useReportError';
 import { useWholeStore } from '@/store';
 import { connectionLost, serverAnswered } from '@/store/slices/connection';
 
@@ -14,10 +15,11 @@ type Props = { children: ReactNode };
 
 /** The client and query cache of one session in one department. Give it a new `key` for another. */
 export function ApiProvider({ children }: Props): ReactNode {
-  const { serverUrl } = useServices();
+  const { serverUrl, crashReporter } = useServices();
   const store = useWholeStore();
   const endSession = useEndSession();
-  const [queryClient] = useState(createQueryClient);
+  const report = useReportError();
+  const [queryClient] = useState(() => createQueryClient(report));
 
   const [api] = useState(() => {
     const { token, departmentId } = store.getState().session;
@@ -25,6 +27,7 @@ export function ApiProvider({ children }: Props): ReactNode {
 
     return createApi({
       serverUrl,
+      crashReporter,
       token,
       departmentId,
       onAnswer(serverTimeMs) {

@@ -6,7 +6,6 @@ import {
   STORAGE_TYPE,
 } from 'react-native-keychain';
 
-import { hasFlag, setFlag } from './deviceFlags';
 import type { TokenStore } from './types';
 
 const service = 'com.rigseat.app.session';
@@ -14,11 +13,10 @@ const service = 'com.rigseat.app.session';
 export const keychainTokenStore: TokenStore = {
   async read() {
     try {
-      // iOS keeps keychain entries after an uninstall. A new installation starts signed out.
-      if (!(await hasFlag('savedToken'))) return null;
       const entry = await getGenericPassword({ service });
       return entry ? entry.password : null;
     } catch {
+      // Android can lose the key that the token was encrypted with.
       return null;
     }
   },
@@ -30,7 +28,6 @@ export const keychainTokenStore: TokenStore = {
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
       storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
     });
-    await setFlag('savedToken');
   },
 
   async clear() {

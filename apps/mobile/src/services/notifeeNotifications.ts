@@ -10,13 +10,13 @@ import notifee, {
 import { Linking, Platform } from 'react-native';
 import { z } from 'zod';
 
-import { hasFlag, setFlag } from './deviceFlags';
 import { createTapRelay } from './tapRelay';
 import type {
   LocalNotification,
   NotificationPermission,
   Notifications,
   ScheduledNotification,
+  Storage,
 } from './types';
 
 const CHANNEL = {
@@ -25,6 +25,7 @@ const CHANNEL = {
   importance: AndroidImportance.HIGH,
   sound: 'default',
 };
+const ASKED_KEY = 'askedForNotifications';
 const MARK_RED = '#D12F4B';
 
 // Android holds 50 and iOS 64. Later reminders move up at later syncs.
@@ -36,7 +37,7 @@ const targetSchema = z.object({
 });
 
 /** Call it from the entry file: Android reports a tap before any screen exists. */
-export function createNotifeeNotifications(): Notifications {
+export function createNotifeeNotifications(storage: Storage): Notifications {
   const taps = createTapRelay();
 
   function reportTap(notification: Notification | undefined): void {
@@ -52,12 +53,12 @@ export function createNotifeeNotifications(): Notifications {
   notifee.onBackgroundEvent(handleEvent);
 
   return {
-    readPermission,
+    readPermission: () => readPermission(storage),
 
     async requestPermission() {
       await notifee.requestPermission();
-      await setFlag('askedForNotifications');
-      return readPermission();
+      await storage.setItem(ASKED_KEY, 'true');
+      return readPermission(storage);
     },
 
     // notifee's own call does nothing on iOS.
@@ -86,14 +87,14 @@ export function createNotifeeNotifications(): Notifications {
   };
 }
 
-async function readPermission(): Promise<NotificationPermission> {
+async function readPermission(storage: Storage): Promise<NotificationPermission> {
   const { authorizationStatus } = await notifee.getNotificationSettings();
   if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'notAsked';
   if (authorizationStatus !== AuthorizationStatus.DENIED) return 'granted';
 
   // Android has had the question since version 13, and reads as denied until it is put.
   const canBeUnasked = Platform.OS === 'android' && Platform.Version >= 33;
-  return canBeUnasked && !(await hasFlag('askedForNotifications')) ? 'notAsked' : 'refused';
+  return canBeUnasked && !(await storage.getItem(ASKED_KEY)) ? 'notAsked' : 'refused';
 }
 
 async function replaceScheduled(notifications: ScheduledNotification[]): Promise<string[]> {

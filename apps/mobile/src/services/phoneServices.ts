@@ -9,12 +9,14 @@ import { createSocketPushGateway } from './socketPushGateway';
 import type { CrashReporter, Services } from './types';
 
 export function createPhoneServices(serverUrl: string, crashReporter: CrashReporter): Services {
+  const storage = createAsyncStorage('rigseat');
+
   return {
     serverUrl,
     tokenStore: keychainTokenStore,
-    storage: createAsyncStorage('rigseat'),
+    storage,
     connectivity: createNetInfoConnectivity(),
-    notifications: createNotifeeNotifications(),
+    notifications: createNotifeeNotifications(storage),
     pushGateway: createSocketPushGateway(serverUrl),
     backgroundSync: backgroundFetchSync,
     crashReporter,

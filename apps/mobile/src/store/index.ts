@@ -6,12 +6,14 @@ import type { Storage } from '@/services/types';
 
 import { persisted } from './persisted';
 import { connectionSlice, savedConnectionSchema } from './slices/connection';
+import { notificationsSlice, savedNotificationsSchema } from './slices/notifications';
 import { preferencesSchema, preferencesSlice } from './slices/preferences';
 import { savedSessionSchema, sessionSlice } from './slices/session';
 
 function buildStore(storage: Storage) {
   const reducer = {
     connection: persisted(storage, connectionSlice, savedConnectionSchema),
+    notifications: persisted(storage, notificationsSlice, savedNotificationsSchema),
     preferences: persisted(storage, preferencesSlice, preferencesSchema),
     session: persisted(storage, sessionSlice, savedSessionSchema),
   };

@@ -1,3 +1,4 @@
+import { Refused, Unreachable } from '@/data/errors';
 import type { CrashReporter } from '@/services/types';
 
 /** An error's message can quote anything, so only its kind and its place in the code are kept. */
@@ -15,6 +16,8 @@ export function withoutMemberData(thrown: unknown): Error {
 }
 
 export function reportError(reporter: CrashReporter, thrown: unknown): void {
+  // These are no faults of the app. The client reports the calls that the server failed.
+  if (thrown instanceof Refused || thrown instanceof Unreachable) return;
   send(reporter, withoutMemberData(thrown));
 }
 

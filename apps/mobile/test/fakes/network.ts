@@ -6,6 +6,7 @@ export async function createNetwork(serverUrl) {
   const listeners = new Set();
   const requests = [];
   const answersToLose = new Set();
+  const callsToFail = new Set();
   let isConnected = true;
   let reachesServer = true;
   let hold = null;
@@ -15,6 +16,7 @@ export async function createNetwork(serverUrl) {
     requests.push(call);
     if (hold?.pattern.test(call)) await hold.released;
     if (!reachesServer) return response.destroy();
+    if (callsToFail.delete(call)) return response.writeHead(502).end();
 
     const { method, headers } = request;
     const onward = forward(serverUrl + request.url, { method, headers, agent: false }, (answer) => {
@@ -50,6 +52,8 @@ export async function createNetwork(serverUrl) {
     loseServer: () => (reachesServer = false),
     /** The server acts on the next such call, but the phone never hears back. */
     loseNextAnswer: (call) => answersToLose.add(call),
+    /** The next such call gets a 502, as from a proxy whose server has died. */
+    failNext: (call) => callsToFail.add(call),
     /** Keeps matching calls waiting until the returned function is called. */
     hold(pattern = /./) {
       let release;

@@ -4,7 +4,7 @@ export * from './HomeShiftCard';
 export * from './MonthArrows';
 export * from './MonthCalendar';
 export * from './MonthGrid';
-export { PermissionPrompt } from './PermissionPrompt';
+export * from './PermissionPrompt';
 export * from './ShiftSummaryCard';
 export * from './SpotRow';
 export * from './StationPicker';

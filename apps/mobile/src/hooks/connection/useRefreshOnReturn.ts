@@ -1,10 +1,11 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { type Query, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
+import { Unreachable } from '@/data/errors';
 import { useWholeStore } from '@/store';
 import { connectionLost } from '@/store/slices/connection';
+import { onForeground } from '@/utils/onForeground';
 
 import { useIsOffline } from './useIsOffline';
 
@@ -24,16 +25,11 @@ export function useRefreshOnReturn(): void {
     });
   }, [connectivity, queryClient, store]);
 
-  useEffect(() => {
-    const listener = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void queryClient.invalidateQueries();
-    });
-    return () => listener.remove();
-  }, [queryClient]);
+  useEffect(() => onForeground(() => void queryClient.invalidateQueries()), [queryClient]);
 
   useEffect(() => {
-    if (!isOffline) return;
-    const timer = setInterval(() => void queryClient.invalidateQueries(), RETRY_MS);
+    const predicate = ({ state }: Query) => isOffline || state.error instanceof Unreachable;
+    const timer = setInterval(() => void queryClient.invalidateQueries({ predicate }), RETRY_MS);
     return () => clearInterval(timer);
   }, [isOffline, queryClient]);
 }

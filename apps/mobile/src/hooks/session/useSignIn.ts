@@ -8,11 +8,11 @@ import type { CodeBody, LoginAnswer, LoginBody } from '@rigseat/domain';
 import { type Request, useRequest } from '../useRequest';
 
 function useStartSession(): (token: string) => Promise<void> {
-  const { serverUrl, tokenStore } = useServices();
+  const { serverUrl, crashReporter, tokenStore } = useServices();
   const dispatch = useStoreDispatch();
 
   return async (token) => {
-    const account = await fetchMe(createApi({ serverUrl, token }));
+    const account = await fetchMe(createApi({ serverUrl, crashReporter, token }));
     await tokenStore.save(token);
     dispatch(signedIn({ token, account }));
   };
