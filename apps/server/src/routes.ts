@@ -1,13 +1,18 @@
+import { alertRoutes } from './features/alerts/routes';
 import { authRoutes } from './features/auth/routes';
+import { calendarRoutes } from './features/calendar/routes';
 import { coverRoutes } from './features/cover/routes';
 import { departmentRoutes } from './features/departments/routes';
 import { dutyRoutes } from './features/duty/routes';
 import { healthRoutes } from './features/health/routes';
+import { helpRoutes } from './features/help/routes';
 import { monthRoutes } from './features/months/routes';
+import { prefsRoutes } from './features/prefs/routes';
 import { sessionRoutes } from './features/sessions/routes';
 import { spotRoutes } from './features/spots/routes';
 import { staffingRoutes } from './features/staffing/routes';
 import { stationRoutes } from './features/stations/routes';
+import { timeAwayRoutes } from './features/timeAway/routes';
 import { tradeRoutes } from './features/trades/routes';
 import type { Route } from './http/route';
 
@@ -16,6 +21,11 @@ export const routes: Route[] = [
   ...spotRoutes,
   ...tradeRoutes,
   ...dutyRoutes,
+  ...alertRoutes,
+  ...helpRoutes,
+  ...prefsRoutes,
+  ...timeAwayRoutes,
+  ...calendarRoutes,
   ...staffingRoutes,
   ...coverRoutes,
   ...sessionRoutes,

@@ -53,6 +53,9 @@ export const REFUSAL_STATUS = {
   part_outside_spot: 422,
   part_too_short: 422,
 
+  // The schedule
+  already_worked: 422,
+
   // Trades
   already_in_trade: 409,
   trade_changed: 409,
@@ -61,6 +64,11 @@ export const REFUSAL_STATUS = {
   not_your_offer: 422,
   offered_to_another: 422,
   own_trade: 422,
+
+  // Help requests
+  help_not_needed: 422,
+  no_recipients: 422,
+  help_too_soon: 429,
 
   // On duty
   clock_in_not_open: 422,

@@ -1,7 +1,13 @@
 import type { Tx } from '../../db/transaction';
-import { insertAlerts, type NewAlert } from './queries';
+import { PRIORITY } from '../../jobs/queries';
+import { insertAlertsAndJobs, type NewAlert } from './queries';
 
-export async function sendAlerts(tx: Tx, alerts: NewAlert[]): Promise<void> {
+/** Puts each alert in its member's inbox. Push and mail follow if the transaction commits. */
+export async function sendAlerts(
+  tx: Tx,
+  alerts: NewAlert[],
+  priority = PRIORITY.normal,
+): Promise<void> {
   if (alerts.length === 0) return;
-  await insertAlerts(tx, alerts);
+  await insertAlertsAndJobs(tx, alerts, priority);
 }

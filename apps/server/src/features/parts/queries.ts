@@ -12,6 +12,10 @@ export function listParts(tx: Tx, seat: Seat): Promise<PartRow[]> {
   const hasRecord = sql<boolean>`
     exists (select from clock_ins where spot_id = part.id)
     or exists (select from trades where state <> 'cancelled' and part.id in (spot_id, return_spot_id))
+    or exists (
+      select from help_requests
+      where seat_id = part.seat_id and starts_at = part.start and ends_at = part."end" and filled_at is null
+    )
   `;
   return tx.db
     .selectFrom('scheduledSpots as part')

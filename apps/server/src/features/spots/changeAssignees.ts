@@ -1,4 +1,5 @@
 import type { Tx } from '../../db/transaction';
+import { announceFilled } from '../help/announceFilled';
 import { lapseTradesOn } from '../trades/lapseTrades';
 import { updateAssignees } from './queries';
 
@@ -24,5 +25,11 @@ export async function changeAssignees(tx: Tx, changes: AssigneeChange[]): Promis
       memberId,
       signedUpAt: isOwnSignUp ? tx.now : null,
     })),
+  );
+
+  const filled = changes.filter(({ spot, memberId }) => spot.assigneeId === null && memberId);
+  await announceFilled(
+    tx,
+    filled.map(({ spot }) => spot.id),
   );
 }

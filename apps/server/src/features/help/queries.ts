@@ -1,0 +1,104 @@
+import { type Insertable, sql } from 'kysely';
+
+import { addTime, DAY, type Instant, type SpotSummary } from '@rigseat/domain';
+
+import { anyOf } from '../../db/anyOf';
+import type { HelpRequests } from '../../db/tables';
+import type { Tx } from '../../db/transaction';
+import type { SpotRow } from '../spots/queries';
+
+const RECENT = 30 * DAY;
+
+export type RequestRow = {
+  id: string;
+  officerName: string;
+  recipientIds: string[];
+  cantIds: string[];
+  sentAt: Instant;
+  filledAt: Instant | null;
+};
+
+/** The requests for any of a spot's hours, newest first. */
+export function listRequestsFor(tx: Tx, spot: SpotRow): Promise<RequestRow[]> {
+  return tx.db
+    .selectFrom('helpRequests')
+    .innerJoin('members', 'members.id', 'officerId')
+    .select(['helpRequests.id', 'displayName as officerName'])
+    .select(['recipientIds', 'cantIds', 'sentAt', 'filledAt'])
+    .where('seatId', '=', spot.seatId)
+    .where('startsAt', '<', spot.end)
+    .where('endsAt', '>', spot.start)
+    .orderBy('sentAt', 'desc')
+    .execute();
+}
+
+export async function insertRequest(tx: Tx, request: Insertable<HelpRequests>): Promise<string> {
+  const { id } = await tx.db
+    .insertInto('helpRequests')
+    .values(request)
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+export async function addCant(tx: Tx, requestIds: string[], memberId: string): Promise<void> {
+  await tx.db
+    .updateTable('helpRequests')
+    .set({ cantIds: sql`array_append(cant_ids, ${memberId})` })
+    .where('id', '=', anyOf(requestIds))
+    .where(sql<boolean>`${memberId} <> all(cant_ids)`)
+    .execute();
+}
+
+type Contact = { id: string; displayName: string; phone: string | null; recentHours: number };
+
+/** Fewest station hours in the last 30 days first. */
+export async function listContacts(tx: Tx, memberIds: string[]): Promise<Contact[]> {
+  const since = addTime(tx.now, -RECENT);
+  const { rows } = await sql<Contact>`
+    select id, display_name, phone, (
+      select coalesce(round(extract(epoch from
+        sum(least(spots.ends_at, ${tx.now}) - greatest(spots.starts_at, ${since}))
+      ) / 3600, 1), 0)
+      from spots
+      join shifts on shifts.id = spots.shift_id and not is_home_shift
+      where assignee_id = members.id and spots.ends_at > ${since} and spots.starts_at < ${tx.now}
+    ) as recent_hours
+    from members
+    where id = any(${memberIds})
+    order by recent_hours, display_name, id
+  `.execute(tx.db);
+  return rows;
+}
+
+type FilledRequest = SpotSummary & {
+  officerId: string;
+  isOfficersOwnDoing: boolean;
+  names: string[];
+};
+
+/** Closes the requests on these spots' seats whose hours are now all taken. */
+export async function closeFilledRequests(tx: Tx, spotIds: string[]): Promise<FilledRequest[]> {
+  const isPartOfRequest = sql`
+    part.shift_id = seat.shift_id and part.seat_id = seat.seat_id
+    and part.starts_at < request.ends_at and part.ends_at > greatest(request.starts_at, ${tx.now})
+  `;
+  const { rows } = await sql<FilledRequest>`
+    update help_requests as request set filled_at = ${tx.now}
+    from scheduled_spots as seat
+    where seat.id = any(${spotIds}) and request.seat_id = seat.seat_id and filled_at is null
+      and not exists (select from spots as part where ${isPartOfRequest} and part.assignee_id is null)
+    returning
+      seat.id, shift_id, shift_name, station, is_home_shift, label, officer_id,
+      request.starts_at as start, request.ends_at as "end",
+      exists (
+        select from members
+        where id = officer_id and account_id::text = current_setting('rigseat.account_id')
+      ) as is_officers_own_doing,
+      array(
+        select display_name from spots as part join members on members.id = part.assignee_id
+        where ${isPartOfRequest} group by members.id order by min(part.starts_at)
+      ) as names
+  `.execute(tx.db);
+  return rows;
+}

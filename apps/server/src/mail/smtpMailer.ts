@@ -1,0 +1,33 @@
+import { createTransport } from 'nodemailer';
+
+import type { Settings } from '../settings';
+import type { Mailer } from './mailer';
+import { renderHtml, renderText } from './renderMail';
+
+// nodemailer would wait up to ten minutes, and an officer may be waiting for a sign-in code.
+const TIMEOUTS = {
+  dnsTimeout: 5000,
+  connectionTimeout: 8000,
+  greetingTimeout: 8000,
+  socketTimeout: 30_000,
+};
+
+export function createSmtpMailer(
+  settings: Pick<Settings, 'smtpUrl' | 'mailFrom' | 'publicUrl'>,
+): Mailer {
+  const transport = createTransport({ url: settings.smtpUrl, ...TIMEOUTS });
+  const { hostname } = new URL(settings.publicUrl);
+  return {
+    async send(mail) {
+      await transport.sendMail({
+        from: settings.mailFrom,
+        to: mail.to,
+        subject: mail.subject,
+        text: renderText(mail),
+        html: renderHtml(mail),
+        messageId: mail.id && `<${mail.id}@${hostname}>`,
+        headers: { 'Auto-Submitted': 'auto-generated' },
+      });
+    },
+  };
+}
