@@ -56,7 +56,7 @@ create table clock_ins (
   member_id uuid not null,
   at timestamptz not null,
   -- An end time that an officer set. It counts in place of the report's.
-  corrected_end_at timestamptz check (corrected_end_at > at),
+  corrected_end_at timestamptz,
   unique (spot_id, member_id),
   foreign key (department_id, spot_id) references spots (department_id, id),
   foreign key (department_id, member_id) references members (department_id, id)

@@ -56,3 +56,9 @@ export const applyPlanBodySchema = z.object({
   reason: messageSchema.optional(),
 });
 export type ApplyPlanBody = z.infer<typeof applyPlanBodySchema>;
+
+export const appliedPlanSchema = z.object({
+  shift: shiftSchema,
+  openSpot: coverPlanSchema.shape.openSpot,
+});
+export type AppliedPlan = z.infer<typeof appliedPlanSchema>;

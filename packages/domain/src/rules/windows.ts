@@ -30,9 +30,10 @@ export function findEndTimeFault(
 
 /** Until when a member may leave their own spot: by undoing a sign-up, or before the cut-off. */
 export function releaseDeadline(
-  spot: Hours & { signedUpAt: Instant | null },
+  spot: Hours & { signedUpAt: Instant | null; clockedInAt: Instant | null },
   withdrawCutoffHours: number | null,
 ): Instant | null {
+  if (spot.clockedInAt) return null;
   const undo = spot.signedUpAt && addTime(spot.signedUpAt, UNDO_TIME);
   if (withdrawCutoffHours === null) return undo;
   const cutoff = addTime(spot.start, -withdrawCutoffHours * HOUR);

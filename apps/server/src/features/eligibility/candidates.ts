@@ -49,8 +49,11 @@ export function refusalFor(
   return findRefusal({ candidate, spot, reader, rules: tx.department, now: tx.now });
 }
 
+export function isMarkedOut(candidate: RosterCandidate, hours: Hours): boolean {
+  return candidate.markedOut.some((out) => overlaps(out, hours));
+}
+
 /** Whether to alert, list or suggest a member for a spot: they may take it, and are not marked out. */
 export function canBeAsked(tx: Tx, candidate: RosterCandidate, spot: WantedSpot): boolean {
-  const isMarkedOut = candidate.markedOut.some((hours) => overlaps(hours, spot));
-  return !isMarkedOut && refusalFor(tx, candidate, spot, 'other') === null;
+  return !isMarkedOut(candidate, spot) && refusalFor(tx, candidate, spot, 'other') === null;
 }

@@ -46,7 +46,7 @@ export function presentSpot(
     spot.endedAt = row.endedAt ?? undefined;
     spot.hasReport = row.hasReport;
   }
-  if (isOwn && !row.clockedInAt) {
+  if (isOwn) {
     const deadline = releaseDeadline(row, tx.department.withdrawCutoffHours);
     if (deadline && tx.now < deadline) spot.releaseUntil = deadline;
   }

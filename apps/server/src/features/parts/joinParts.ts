@@ -10,12 +10,15 @@ function belongTogether(a: PartRow, b: PartRow): boolean {
   );
 }
 
-/** Undoes the splits of a locked seat that no longer set anything apart. A part's id may go. */
-export async function joinParts(tx: Tx, seat: Seat): Promise<void> {
-  let previous: PartRow | undefined;
+/** Undoes the splits of a locked seat that no longer set anything apart, and returns the parts left. */
+export async function joinParts(tx: Tx, seat: Seat): Promise<PartRow[]> {
+  const parts: PartRow[] = [];
   for (const part of await listParts(tx, seat)) {
-    previous = previous && belongTogether(previous, part) ? await join(tx, previous, part) : part;
+    const last = parts.at(-1);
+    if (last && belongTogether(last, part)) parts[parts.length - 1] = await join(tx, last, part);
+    else parts.push(part);
   }
+  return parts;
 }
 
 async function join(tx: Tx, earlier: PartRow, later: PartRow): Promise<PartRow> {

@@ -1,6 +1,7 @@
 import { assignBodySchema, idParamsSchema, shiftSchema } from '@rigseat/domain';
 
 import { departmentRoute, type Route } from '../../http/route';
+import { assignMember } from '../staffing/assignMember';
 import { signUp } from './signUp';
 
 export const spotRoutes: Route[] = [
@@ -8,10 +9,15 @@ export const spotRoutes: Route[] = [
     method: 'post',
     path: '/spots/:id/assign',
     access: 'member',
-    summary: 'Signs the caller up for a spot, or for some of its hours',
+    summary: 'Takes a spot or some of its hours. An officer may name another member',
     params: idParamsSchema,
     body: assignBodySchema,
     answer: shiftSchema,
-    handle: ({ tx, caller, params, body }) => signUp(tx, caller, params.id, body),
+    handle({ tx, caller, params, body }) {
+      const isOwnSignUp = (body.memberId ?? caller.memberId) === caller.memberId && !body.override;
+      return isOwnSignUp
+        ? signUp(tx, caller, params.id, body)
+        : assignMember(tx, caller, params.id, body);
+    },
   }),
 ];

@@ -1,0 +1,40 @@
+import {
+  type CoverPlan,
+  describePlan,
+  findCover,
+  hoursToFill,
+  shiftEnded,
+  spotFilled,
+} from '@rigseat/domain';
+
+import type { Tx } from '../../db/transaction';
+import { Refused } from '../../refused';
+import { isMarkedOut, loadCandidates } from '../eligibility/candidates';
+import { getSpot, listSpotsDuring } from '../spots/queries';
+import { summarize } from '../spots/summarize';
+
+const MOST_PLANS = 8;
+
+export async function listPlans(tx: Tx, spotId: string): Promise<CoverPlan[]> {
+  const gap = hoursToFill(await getSpot(tx, spotId), tx.now);
+  if (tx.now >= gap.end) throw new Refused(shiftEnded());
+  if (gap.assigneeId !== null) throw new Refused(spotFilled());
+
+  const members = (await loadCandidates(tx, gap)).filter((member) => !isMarkedOut(member, gap));
+  // Whoever has filed their report has gone home. The gap's own station is the nearest help.
+  const spots = (await listSpotsDuring(tx, gap))
+    .filter((spot) => !spot.hasReport)
+    .sort((a, b) => Number(b.station === gap.station) - Number(a.station === gap.station));
+
+  const plans = findCover({ gap, spots, members, rules: tx.department, now: tx.now });
+  return plans.slice(0, MOST_PLANS).map((plan) => ({
+    moves: plan.moves.map(({ member, from, to }) => ({
+      memberId: member.id,
+      fromSpotId: from.id,
+      toSpotId: to.id,
+    })),
+    candidates: plan.candidates.map(({ id, displayName }) => ({ id, displayName })),
+    openSpot: plan.candidates.length > 0 ? summarize(plan.empty) : null,
+    sentence: describePlan(plan, members),
+  }));
+}

@@ -1,0 +1,84 @@
+import {
+  addTime,
+  type CorrectionBody,
+  faultyField,
+  findEndTimeFault,
+  formatDay,
+  formatTime,
+  HOUR,
+  type Instant,
+  reportDeadline,
+  type Shift,
+} from '@rigseat/domain';
+
+import type { Tx } from '../../db/transaction';
+import { Refused } from '../../refused';
+import { readShift } from '../months/readShift';
+import type { Caller } from '../sessions/authenticate';
+import type { SpotRow } from '../spots/queries';
+import { lapseTradesOn } from '../trades/lapseTrades';
+import { announceChange } from './announceChange';
+import { lockHeldSpot } from './lockHeldSpot';
+import { saveClockIn } from './queries';
+
+const EARLIEST_ARRIVAL = 12 * HOUR;
+
+export async function correctTimes(
+  tx: Tx,
+  caller: Caller,
+  spotId: string,
+  correction: CorrectionBody,
+): Promise<Shift> {
+  const { clockInAt, endAt, reason } = correction;
+  const spot = await lockHeldSpot(tx, spotId);
+  const at = clockInAt ?? spot.clockedInAt;
+  if (!at || (!clockInAt && !endAt))
+    throw new Refused(faultyField('clockInAt', 'Give a clock-in time'));
+  checkTimes(tx, spot, at, endAt ?? spot.endedAt);
+
+  await lapseTradesOn(tx, [spot], `${spot.assigneeName} clocked in`);
+  await saveClockIn(tx, { spotId, memberId: spot.assigneeId, at, correctedEndAt: endAt });
+  const changes = [
+    ...describeChange(tx, 'clock-in', spot.clockedInAt, clockInAt),
+    ...describeChange(tx, 'end', spot.endedAt, endAt),
+  ];
+  await announceChange(tx, caller, {
+    memberId: spot.assigneeId,
+    spot,
+    summary: `Corrected ${spot.assigneeName}’s times`,
+    title: 'Your times were corrected',
+    details: [`${spot.shiftName} · ${spot.label}`, ...changes].join(', '),
+    reason,
+  });
+  return readShift(tx, caller, spot.shiftId);
+}
+
+function checkTimes(tx: Tx, spot: SpotRow, clockedInAt: Instant, endAt: Instant | null): void {
+  if (clockedInAt > tx.now)
+    throw new Refused(faultyField('clockInAt', 'That time has not come yet'));
+  if (clockedInAt < addTime(spot.start, -EARLIEST_ARRIVAL) || clockedInAt >= spot.end) {
+    throw new Refused(
+      faultyField('clockInAt', 'Give a time in the shift, or in the 12 hours before it'),
+    );
+  }
+  if (!endAt) return;
+
+  const fault = findEndTimeFault(endAt, { ...spot, clockedInAt }, tx.now);
+  if (fault) throw new Refused(faultyField('endAt', fault));
+  if (endAt > reportDeadline(spot)) {
+    throw new Refused(faultyField('endAt', 'Give a time within 24 hours of the shift’s end'));
+  }
+}
+
+function describeChange(
+  tx: Tx,
+  name: string,
+  before: Instant | null,
+  after: Instant | undefined,
+): string[] {
+  if (!after) return [];
+  const { timezone } = tx.department;
+  const spell = (time: Instant): string =>
+    `${formatDay(time, timezone)} ${formatTime(time, timezone)}`;
+  return [`${name} ${spell(after)} (was ${before ? spell(before) : 'not set'})`];
+}
