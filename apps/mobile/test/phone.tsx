@@ -39,7 +39,7 @@ export async function aPhone(member) {
     ...services,
     network,
     crashes,
-    /** The queries of this phone alone, for a test with two. */
+    /** For a test with two phones. Taps reach only the one that started last. */
     screen: undefined,
     /** A cold start: only what the phone has stored carries over. */
     start() {

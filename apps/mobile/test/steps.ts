@@ -1,7 +1,7 @@
 // What a member does with their thumb. Each step waits for its control to appear.
 import { fireEvent, screen } from '@testing-library/react-native';
 
-/** Presses a control once it is enabled. `on` is another phone's screen, or `within(...)`. */
+/** Presses a control once it is enabled. `on` narrows the search, as `within(...)` does. */
 export async function tap(name, { role = 'button', on = screen } = {}) {
   fireEvent.press(await on.findByRole(role, { name, disabled: false }));
 }
@@ -15,9 +15,9 @@ export function openTab(label) {
 }
 
 /** From Month to Shift detail. The builders' default shift is "Day" on the 12th. */
-export async function openShift({ day = 12, name = 'Day', on = screen } = {}) {
-  fireEvent.press(await on.findByLabelText(new RegExp(`^\\w+day ${day}, .* filled`)));
-  fireEvent.press(await on.findByLabelText(new RegExp(`^${name} · \\d\\d:`)));
+export async function openShift({ day = 12, name = 'Day' } = {}) {
+  fireEvent.press(await screen.findByLabelText(new RegExp(`^\\w+day ${day}, .* filled`)));
+  fireEvent.press(await screen.findByLabelText(new RegExp(`^${name} · \\d\\d:`)));
 }
 
 export async function signIn({ email, password }) {

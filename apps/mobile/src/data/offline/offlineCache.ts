@@ -18,6 +18,15 @@ const rowSchema = z.object({
   data: z.unknown(),
 });
 
+const pagedSchema = z.object({ pages: z.array(z.unknown()), pageParams: z.array(z.unknown()) });
+
+function firstPageOnly(data: unknown): unknown {
+  const paged = pagedSchema.safeParse(data).data;
+  return paged
+    ? { pages: paged.pages.slice(0, 1), pageParams: paged.pageParams.slice(0, 1) }
+    : data;
+}
+
 type Options = {
   storage: Storage;
   queryClient: QueryClient;
@@ -74,7 +83,7 @@ export function createOfflineCache(options: Options): OfflineCache {
 
         // The name leaves out a month's station, so that a month has one row.
         const name = queryKey.slice(0, 3).join('.');
-        const row = { queryKey, updatedAt: state.dataUpdatedAt, data: state.data };
+        const row = { queryKey, updatedAt: state.dataUpdatedAt, data: firstPageOnly(state.data) };
         lastWrite = lastWrite
           .then(() => (isStopped ? undefined : rows.write(name, JSON.stringify(row))))
           // A full disk costs only the offline copy.

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from '@/context/ApiContext';
 import { useDepartment } from '@/context/DepartmentContext';
@@ -23,6 +23,7 @@ export type StationFilter = {
 
 export function useStationFilter(): StationFilter {
   const api = useApi();
+  const queryClient = useQueryClient();
   const dispatch = useStoreDispatch();
   const departmentId = useDepartment().id;
   const remembered = useStoreSelector(
@@ -44,6 +45,10 @@ export function useStationFilter(): StationFilter {
     stations,
     station,
     fetchedStation: data || isFetched ? fetchedStation : undefined,
-    choose: (chosen) => dispatch(stationChosen({ departmentId, station: chosen })),
+    choose(chosen) {
+      dispatch(stationChosen({ departmentId, station: chosen }));
+      // The phone saves a month as last fetched, which must be for this station.
+      void queryClient.invalidateQueries({ queryKey: queryKeys.months, refetchType: 'none' });
+    },
   };
 }

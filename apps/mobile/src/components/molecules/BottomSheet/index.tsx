@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, space } from '@/assets/theme';
 import { AppText, Column, IconButton, Row } from '@/components/atoms';
+import { useCoversScreen } from '@/context/OverlayContext';
 import { useColors } from '@/context/ThemeContext';
 
 type Props = {
@@ -17,11 +18,21 @@ type Props = {
   children: ReactNode;
   /** Stays in view while the rest scrolls: the sheet's main button. */
   footer?: ReactNode;
+  /** The children bring their own scrolling and margins. */
+  holdsList?: boolean;
 };
 
-export function BottomSheet({ title, isOpen = true, onClose, children, footer }: Props): ReactNode {
+export function BottomSheet({
+  title,
+  isOpen = true,
+  onClose,
+  children,
+  footer,
+  holdsList,
+}: Props): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  useCoversScreen(isOpen);
 
   return (
     <Portal>
@@ -44,9 +55,13 @@ export function BottomSheet({ title, isOpen = true, onClose, children, footer }:
               </AppText>
               <IconButton icon={X} label="Close" onPress={onClose} tone="quiet" />
             </Row>
-            <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
-              <Column style={styles.section}>{children}</Column>
-            </ScrollView>
+            {holdsList ? (
+              children
+            ) : (
+              <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+                <Column style={styles.section}>{children}</Column>
+              </ScrollView>
+            )}
             {footer !== undefined && <Column style={styles.section}>{footer}</Column>}
           </Modal>
         </View>

@@ -4,6 +4,7 @@ import { Modal, Portal } from 'react-native-paper';
 
 import { radius, space } from '@/assets/theme';
 import { AppText, Button, Column } from '@/components/atoms';
+import { useCoversScreen } from '@/context/OverlayContext';
 import { useColors } from '@/context/ThemeContext';
 
 import { InlineRefusal } from '../InlineRefusal';
@@ -38,6 +39,7 @@ export function ConfirmDialog({
   error = null,
 }: Props): ReactNode {
   const colors = useColors();
+  useCoversScreen(isOpen);
 
   return (
     <Portal>

@@ -64,19 +64,20 @@ export const DayCell = memo(function DayCell({
           </View>
         </View>
         {bars.map((bar, index) => (
-          <Row
-            gap="xxs"
-            key={index}
-            style={[bars.length > 2 ? styles.thinBar : styles.bar, isPast && styles.dimmed]}
-          >
+          <Row gap="xxs" key={index} style={[styles.bar, isPast && styles.dimmed]}>
             {bar.isMine && <OwnMark />}
-            <FillBar filled={bar.filled} height={bars.length > 2 ? 4 : 6} total={bar.total} />
+            <FillBar color={colorOf(bar)} filled={bar.filled} height={5} total={bar.total} />
           </Row>
         ))}
       </View>
     </TouchableRipple>
   );
 });
+
+/** Amber is for a crew that is short, which empty optional spots are not. */
+function colorOf({ filled, total, needsHelp }: DayBar) {
+  return filled < total && !needsHelp ? 'accentMark' : undefined;
+}
 
 function numberTone({ isToday, isPast }: Pick<Props, 'isToday' | 'isPast'>) {
   if (isToday) return 'onFill';
@@ -87,17 +88,17 @@ const styles = StyleSheet.create({
   target: { flex: 1, borderRadius: radius.field },
   day: {
     flexGrow: 1,
-    minHeight: 56,
+    minHeight: 54,
     margin: 1,
     borderWidth: 1.5,
     borderColor: 'transparent',
     borderRadius: radius.field,
-    padding: 3,
+    paddingHorizontal: '8%',
+    paddingVertical: 3,
   },
   top: { flexDirection: 'row', marginBottom: 1 },
-  today: { minWidth: 18, marginLeft: -space.xxs, borderRadius: radius.round, paddingHorizontal: 3 },
+  today: { minWidth: 16, marginLeft: -space.xxs, borderRadius: radius.round, paddingHorizontal: 3 },
   badge: { position: 'absolute', top: 1, right: -1 },
-  bar: { height: 13 },
-  thinBar: { height: 7.5 },
+  bar: { height: 8, flexGrow: 1, maxHeight: 12 },
   dimmed: { opacity: 0.55 },
 });

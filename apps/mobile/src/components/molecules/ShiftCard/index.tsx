@@ -1,6 +1,6 @@
 import House from 'lucide-react-native/icons/house';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, FillBar, Icon, Pill, Row } from '@/components/atoms';
 import { useCurrentMember, useDepartment } from '@/context/DepartmentContext';
@@ -56,14 +56,21 @@ export function ShiftCard({ shift, showsStation, onPress }: Props): ReactNode {
           {needsHelp && <Pill label="Needs help" tone="danger" />}
         </Row>
       </Row>
-      {(!shift.isHomeShift || needsHelp) && <FillBar filled={filled} total={total} />}
-      <AppText tone="quiet" variant="caption">
-        {facts}
-      </AppText>
+      <Row wrap>
+        {(!shift.isHomeShift || needsHelp) && (
+          <View style={styles.bar}>
+            <FillBar filled={filled} total={total} />
+          </View>
+        )}
+        <AppText tone="quiet" variant="caption">
+          {facts}
+        </AppText>
+      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   title: { flexShrink: 1 },
+  bar: { flexBasis: 72, flexGrow: 1 },
 });

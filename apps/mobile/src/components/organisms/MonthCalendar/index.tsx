@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
   inset: { paddingHorizontal: 6 },
   weekdays: { flexDirection: 'row' },
   weekday: { flex: 1 },
-  legend: { justifyContent: 'flex-end', marginBottom: -space.md, paddingHorizontal: space.edge },
+  legend: { justifyContent: 'flex-end', marginBottom: -space.sm, paddingHorizontal: space.edge },
   legendGap: { marginRight: space.sm },
 });
