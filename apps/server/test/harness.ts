@@ -1,7 +1,10 @@
 import supertest from 'supertest';
 
+import { formatHours } from '@rigseat/domain';
+
 import { addDepartment, addMember, addShift, addSpot } from './builders';
 import { world } from './currentWorld';
+import { ZONE } from './time';
 
 export { world } from './currentWorld';
 export { race } from './race';
@@ -52,4 +55,12 @@ export async function seenBy(person, spot) {
 export async function alertsOf(person) {
   const { body } = await person.get('/alerts').expect(200);
   return body.alerts;
+}
+
+/** A shift's spots as lines such as "07:00 – 19:00 Medic: June". */
+export async function crewOf(person, { shiftId }) {
+  const { body } = await person.get(`/shifts/${shiftId}`).expect(200);
+  return body.spots.map(
+    (spot) => `${formatHours(spot, ZONE)} ${spot.label}: ${spot.assigneeName ?? 'open'}`,
+  );
 }
