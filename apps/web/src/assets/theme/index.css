@@ -1,0 +1,29 @@
+@import '@fontsource/montserrat/400.css';
+@import '@fontsource/montserrat/500.css';
+@import '@fontsource/montserrat/600.css';
+@import '@fontsource/montserrat/700.css';
+@import '@mantine/core/styles.layer.css';
+@import '@mantine/notifications/styles.layer.css';
+@import './palette.css';
+
+body {
+  background: var(--page);
+  font-variant-numeric: tabular-nums;
+  overflow-wrap: break-word;
+}
+
+:focus-visible {
+  outline-color: var(--accent);
+}
+
+@media print {
+  .screen-only {
+    display: none !important;
+  }
+}
+
+@media screen {
+  .print-only {
+    display: none !important;
+  }
+}

@@ -1,0 +1,16 @@
+import { Select, type SelectProps } from '@mantine/core';
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+
+import { type FieldProps, useField } from '@/hooks/useField';
+
+type Props<Values extends FieldValues> = FieldProps<Values> & SelectProps;
+
+export function SelectField<Values extends FieldValues>({
+  control,
+  name,
+  ...input
+}: Props<Values>): ReactNode {
+  const { value, ...field } = useField({ control, name });
+  return <Select allowDeselect={false} {...field} {...input} value={value ?? null} />;
+}

@@ -1,0 +1,13 @@
+export { ConfirmDialog } from './ConfirmDialog';
+export { Dialog } from './Dialog';
+export { EmptyState } from './EmptyState';
+export { InlineRefusal } from './InlineRefusal';
+export { NumberField } from './NumberField';
+export { PageHeader } from './PageHeader';
+export { PageTabs } from './PageTabs';
+export { PasswordField } from './PasswordField';
+export { SearchInput } from './SearchInput';
+export { SectionCard } from './SectionCard';
+export { SelectField } from './SelectField';
+export { SwitchField } from './SwitchField';
+export { TextField } from './TextField';

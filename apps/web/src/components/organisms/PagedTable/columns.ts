@@ -1,0 +1,28 @@
+import type { MantineBreakpoint } from '@mantine/core';
+import type { ReactNode } from 'react';
+
+export type Column<Row> = {
+  heading: string;
+  /** For a column of buttons, whose heading only a screen reader needs. */
+  hidesHeading?: boolean;
+  cell: (row: Row) => ReactNode;
+  sortBy?: (row: Row) => number | string;
+  align?: 'right';
+  visibleFrom?: MantineBreakpoint;
+};
+
+export type Sorting = { heading: string; direction: 'ascending' | 'descending' };
+
+const collator = new Intl.Collator('en-US', { numeric: true });
+
+function compare(a: number | string, b: number | string): number {
+  if (typeof a === 'number' && typeof b === 'number') return a - b;
+  return collator.compare(String(a), String(b));
+}
+
+export function sortRows<Row>(rows: Row[], columns: Column<Row>[], sorting: Sorting | null): Row[] {
+  const sortBy = columns.find(({ heading }) => heading === sorting?.heading)?.sortBy;
+  if (!sortBy) return rows;
+  const sign = sorting?.direction === 'descending' ? -1 : 1;
+  return rows.toSorted((a, b) => sign * compare(sortBy(a), sortBy(b)));
+}

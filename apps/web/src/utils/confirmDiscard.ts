@@ -1,0 +1,3 @@
+export function confirmDiscard(): boolean {
+  return window.confirm('Your changes are not saved. Discard them?');
+}
