@@ -6,6 +6,7 @@ import type { Storage } from '@/services/types';
 
 import { persisted } from './persisted';
 import { connectionSlice, savedConnectionSchema } from './slices/connection';
+import { draftsSlice, savedDraftsSchema } from './slices/drafts';
 import { notificationsSlice, savedNotificationsSchema } from './slices/notifications';
 import { preferencesSchema, preferencesSlice } from './slices/preferences';
 import { savedSessionSchema, sessionSlice } from './slices/session';
@@ -14,6 +15,7 @@ function buildStore(storage: Storage) {
   const reducer = {
     connection: persisted(storage, connectionSlice, savedConnectionSchema),
     notifications: persisted(storage, notificationsSlice, savedNotificationsSchema),
+    drafts: persisted(storage, draftsSlice, savedDraftsSchema),
     preferences: persisted(storage, preferencesSlice, preferencesSchema),
     session: persisted(storage, sessionSlice, savedSessionSchema),
   };

@@ -8,6 +8,7 @@ import { localDate, toWallClock } from './zone';
 const dateStyles = {
   weekday: 'EEE',
   weekdayAndDay: 'EEEE d',
+  month: 'MMMM',
   monthAndDay: 'MMM d',
   monthAndYear: 'MMMM yyyy',
   shortMonthAndYear: 'MMM yyyy',
@@ -28,6 +29,11 @@ export function formatDay(instant: Instant, zone: string): string {
 /** "18:00" */
 export function formatTime(instant: Instant, zone: string): string {
   return toWallClock(instant, zone).time;
+}
+
+/** "Thu, Jan 14 at 18:00" */
+export function formatMoment(instant: Instant, zone: string): string {
+  return `${formatDay(instant, zone)} at ${formatTime(instant, zone)}`;
 }
 
 /** "18:00 – 06:00" */

@@ -1,8 +1,27 @@
 import { partialMatchKey, type QueryKey } from '@tanstack/react-query';
 import type { z } from 'zod';
 
-import { departmentSchema, monthScheduleSchema, stationListSchema } from '@rigseat/domain';
+import {
+  alertPageSchema,
+  assignmentListSchema,
+  assignmentPageSchema,
+  departmentSchema,
+  gapListSchema,
+  monthHoursSchema,
+  monthHoursSchema,
+  monthScheduleSchema,
+  myCertificationsSchema,
+  myCertificationsSchema,
+  prefsSchema,
+  prefsSchema,
+  stationListSchema,
+  timeAwayListSchema,
+  timeAwayListSchema,
+  tradeListSchema,
+  tradeListSchema,
+} from '@rigseat/domain';
 
+import { pagesOf } from '../paging';
 import { queryKeys } from '../queryKeys';
 
 /** The queries that stay readable after a restart, each with the shape that it must come back in. */
@@ -10,6 +29,17 @@ const savedQueries: { key: QueryKey; schema: z.ZodType }[] = [
   { key: queryKeys.department, schema: departmentSchema },
   { key: queryKeys.stations, schema: stationListSchema },
   { key: queryKeys.months, schema: monthScheduleSchema },
+  { key: queryKeys.upcomingShifts, schema: assignmentListSchema },
+  { key: queryKeys.pastShifts, schema: pagesOf(assignmentPageSchema) },
+  { key: queryKeys.monthHours, schema: monthHoursSchema },
+  { key: queryKeys.myTrades, schema: tradeListSchema },
+  { key: queryKeys.giveaways, schema: tradeListSchema },
+  { key: queryKeys.approvals, schema: tradeListSchema },
+  { key: queryKeys.alerts, schema: pagesOf(alertPageSchema) },
+  { key: queryKeys.prefs, schema: prefsSchema },
+  { key: queryKeys.certifications, schema: myCertificationsSchema },
+  { key: queryKeys.timeAway, schema: timeAwayListSchema },
+  { key: queryKeys.gaps, schema: gapListSchema },
 ];
 
 export function findSavedSchema(queryKey: QueryKey): z.ZodType | undefined {

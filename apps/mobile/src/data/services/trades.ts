@@ -5,6 +5,10 @@ import type { Api } from '../client';
 /** What a member can do to a trade, by the last word of its address. */
 export type TradeAction = 'pick-up' | 'turn-down' | 'back-out' | 'cancel';
 
+/** A trade that waits for an officer always has its picker. */
+export type PendingTrade = Trade & ApproveBody;
+export type PendingTrades = { trades: PendingTrade[] };
+
 export type Approval = ApproveBody & { tradeId: string };
 export type Decline = DeclineBody & { tradeId: string };
 
@@ -16,8 +20,8 @@ export async function fetchMyTrades(api: Api): Promise<TradeList> {
   return (await api.get<TradeList>('/me/trades')).data;
 }
 
-export async function fetchApprovals(api: Api): Promise<TradeList> {
-  return (await api.get<TradeList>('/approvals')).data;
+export async function fetchApprovals(api: Api): Promise<PendingTrades> {
+  return (await api.get<PendingTrades>('/approvals')).data;
 }
 
 export async function offerSpot(api: Api, body: OfferBody): Promise<Trade> {

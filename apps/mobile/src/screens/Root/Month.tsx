@@ -4,8 +4,16 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { space } from '@/assets/theme';
 import { Row } from '@/components/atoms';
 import { FilterChip, ShiftCard } from '@/components/molecules';
-import { EmptyDay, MonthArrows, MonthCalendar, StationPicker } from '@/components/organisms';
+import {
+  CountdownStrip,
+  EmptyDay,
+  GapsLink,
+  MonthArrows,
+  MonthCalendar,
+  StationPicker,
+} from '@/components/organisms';
 import { QueryList, TabScreen } from '@/components/templates';
+import { useCurrentMember } from '@/context/DepartmentContext';
 import { useChosenDay } from '@/hooks/month/useChosenDay';
 import { useMonth } from '@/hooks/month/useMonth';
 import { useStationFilter } from '@/hooks/month/useStationFilter';
@@ -19,6 +27,7 @@ const FULL_TITLE_WIDTH = 360;
 export function MonthScreen(): ReactNode {
   const navigation = useStackNavigation();
   const { width, fontScale } = useWindowDimensions();
+  const { isOfficer } = useCurrentMember();
   const day = useChosenDay();
   const stationFilter = useStationFilter();
   const [onlyTakeable, setOnlyTakeable] = useState(false);
@@ -44,6 +53,8 @@ export function MonthScreen(): ReactNode {
         empty={<EmptyDay date={day.date} filter={filter} shifts={shifts} />}
         header={
           <>
+            <CountdownStrip />
+            {isOfficer && <GapsLink />}
             <MonthCalendar day={day} filter={filter} />
           </>
         }

@@ -6,10 +6,10 @@ import { useColors } from '@/context/ThemeContext';
 
 import { AppText } from '../AppText';
 
-type Props = { label: string; tone: 'accent' | 'danger' | 'quiet' | 'success' | 'warning' };
+export type Status = { label: string; tone: 'accent' | 'danger' | 'quiet' | 'success' | 'warning' };
 
 /** A status. Only `danger` is solid, so that it stands out from the rest. */
-export function Pill({ label, tone }: Props): ReactNode {
+export function Pill({ label, tone }: Status): ReactNode {
   const colors = useColors();
   const isSolid = tone === 'danger';
   const ground = isSolid

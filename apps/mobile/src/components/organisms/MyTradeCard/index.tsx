@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { AppText, Button } from '@/components/atoms';
+import { SpotCard, SwapLine } from '@/components/molecules';
+import { useCurrentMember } from '@/context/DepartmentContext';
+import { useIsOffline } from '@/hooks/connection/useIsOffline';
+import type { MyTrade } from '@/utils/trades/standing';
+
+import { GiveawayCard } from '../GiveawayCard';
+import type { TradeIntent } from '../TradeActionDialog';
+
+type Props = MyTrade & { onIntent: (intent: TradeIntent) => void };
+
+export function MyTradeCard({ trade, standing, note, onIntent }: Props): ReactNode {
+  const isOffline = useIsOffline();
+  const isGiver = trade.fromMemberId === useCurrentMember().memberId;
+  if (standing === 'offered' && !isGiver) return <GiveawayCard onIntent={onIntent} trade={trade} />;
+
+  const mayWithdraw = standing === (isGiver ? 'offered' : 'pending');
+  const withdraw = mayWithdraw && (
+    <Button
+      disabled={isOffline}
+      label={isGiver ? 'Cancel offer' : 'Back out'}
+      onPress={() => onIntent({ action: isGiver ? 'cancel' : 'back-out', trade })}
+      variant="outlined"
+    />
+  );
+
+  return (
+    <SpotCard actions={withdraw} spot={trade.spot}>
+      <AppText tone={standing === 'declined' ? 'text' : 'quiet'}>{note}</AppText>
+      <SwapLine trade={trade} />
+    </SpotCard>
+  );
+}
