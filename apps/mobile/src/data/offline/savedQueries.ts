@@ -1,25 +1,7 @@
 import { partialMatchKey, type QueryKey } from '@tanstack/react-query';
 import type { z } from 'zod';
 
-import {
-  alertPageSchema,
-  assignmentListSchema,
-  assignmentPageSchema,
-  departmentSchema,
-  gapListSchema,
-  monthHoursSchema,
-  monthHoursSchema,
-  monthScheduleSchema,
-  myCertificationsSchema,
-  myCertificationsSchema,
-  prefsSchema,
-  prefsSchema,
-  stationListSchema,
-  timeAwayListSchema,
-  timeAwayListSchema,
-  tradeListSchema,
-  tradeListSchema,
-} from '@rigseat/domain';
+import { alertPageSchema, assignmentListSchema, assignmentPageSchema, departmentSchema, gapListSchema, monthHoursSchema, monthScheduleSchema, myCertificationsSchema, prefsSchema, stationListSchema, timeAwayListSchema, tradeListSchema } from '@rigseat/domain';
 
 import { pagesOf } from '../paging';
 import { queryKeys } from '../queryKeys';
