@@ -9,11 +9,21 @@ import { helpRoutes } from './features/help/routes';
 import { monthRoutes } from './features/months/routes';
 import { prefsRoutes } from './features/prefs/routes';
 import { sessionRoutes } from './features/sessions/routes';
+import { patternRoutes } from './features/patterns/routes';
+import { publishingRoutes } from './features/publishing/routes';
+import { shiftRoutes } from './features/shifts/routes';
+import { templateRoutes } from './features/templates/routes';
 import { spotRoutes } from './features/spots/routes';
 import { staffingRoutes } from './features/staffing/routes';
 import { stationRoutes } from './features/stations/routes';
 import { timeAwayRoutes } from './features/timeAway/routes';
 import { tradeRoutes } from './features/trades/routes';
+import { webAuthRoutes } from './features/auth/webRoutes';
+import { invitationRoutes } from './features/invitations/routes';
+import { memberRoutes } from './features/members/routes';
+import { qualificationRoutes } from './features/qualifications/routes';
+import { trackerRoutes } from './features/tracker/routes';
+import { openApiRoute } from './features/openApi/routes';
 import type { Route } from './http/route';
 
 export const routes: Route[] = [
@@ -32,5 +42,15 @@ export const routes: Route[] = [
   ...departmentRoutes,
   ...stationRoutes,
   ...authRoutes,
+  ...webAuthRoutes,
+  ...invitationRoutes,
+  ...memberRoutes,
+  ...qualificationRoutes,
+  ...trackerRoutes,
+  ...shiftRoutes,
+  ...templateRoutes,
+  ...patternRoutes,
+  ...publishingRoutes,
   ...healthRoutes,
+  openApiRoute(() => routes),
 ];

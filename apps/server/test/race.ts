@@ -6,13 +6,13 @@ import { world } from './currentWorld';
 // More than this may have to wait for one of the server's connections instead.
 const ENOUGH_WAITING = 10;
 
-/** Makes requests really overlap: holds the spots' rows until the requests all wait, then lets go. */
-export async function race(spots, requests) {
+/** Makes requests really overlap: holds these rows until the requests all wait, then lets go. */
+export async function race(rows, requests, table = 'spots') {
   const holder = new pg.Client(world.databaseUrl);
   await holder.connect();
   await holder.query('begin');
-  await holder.query('select from spots where id = any($1) for update', [
-    spots.map(({ id }) => id),
+  await holder.query(`select from ${table} where id = any($1) for update`, [
+    rows.map(({ id }) => id),
   ]);
 
   const responses = Promise.all(requests.map((send) => send()));

@@ -1,6 +1,30 @@
+import { mailAlerts, pushAlerts } from '../features/alerts/deliver';
+import { publishNextStep } from '../features/publishing/publishNextStep';
+import { listMembersToRemind } from '../features/reminders/queries';
+import { sendReminders } from '../features/reminders/sendReminders';
+import { lapseStartedTrades } from '../features/sweeps/lapseStartedTrades';
+import { findMorningRounds, sendMorningRound } from '../features/sweeps/morningRound';
+import { purgeAlerts } from '../features/sweeps/purgeAlerts';
+import { listMembersToReview, listStartedTrades } from '../features/sweeps/queries';
+import { reviewFlags } from '../features/sweeps/reviewFlags';
+import { PRIORITY, tidyJobs } from './queries';
+import { sweep } from './sweep';
 import type { Services } from '../services';
 
 /** What a job does. It may run more than once, and is retried with back-off when it throws. */
 export type Task = (services: Services, payload: unknown) => Promise<void>;
 
-export const tasks: Record<string, Task> = {};
+export const tasks: Record<string, Task> = {
+  pushAlerts,
+  publishNextStep,
+  ...sweep('reminders', { find: listMembersToRemind, act: sendReminders }),
+  ...sweep('startedTrades', { find: listStartedTrades, act: lapseStartedTrades }),
+  ...sweep('morningRounds', { find: findMorningRounds, act: sendMorningRound, priority: PRIORITY.bulk }),
+  ...sweep('flags', { find: listMembersToReview, act: reviewFlags, priority: PRIORITY.bulk }),
+  purgeAlerts,
+  tidyJobs: ({ db }) => tidyJobs(db),};
+
+/** These have workers of their own, so that a slow mail server holds up nothing else. */
+export const mailTasks: Record<string, Task> = {
+  mailAlerts,
+};

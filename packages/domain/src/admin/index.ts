@@ -11,3 +11,4 @@ export * from './shifts';
 export * from './templates';
 export * from './tracker';
 export * from './wallHours';
+export * from '../refusals/roster';

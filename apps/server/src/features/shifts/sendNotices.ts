@@ -1,0 +1,30 @@
+import { groupBy } from '@rigseat/domain';
+
+import type { Tx } from '../../db/transaction';
+import { listLines } from '../alerts/listLines';
+import { sendAlerts } from '../alerts/sendAlerts';
+
+/** A line for one member about one shift. Without a member, it goes to nobody. */
+export type Notice = { memberId: string | null; shiftId: string; line: string };
+
+/** One alert a person, however many of their shifts it is about. */
+export async function sendNotices(
+  tx: Tx,
+  event: 'changed' | 'cancelled',
+  notices: Notice[],
+  reason?: string,
+): Promise<void> {
+  const alerts = [...groupBy(notices, ({ memberId }) => memberId)].flatMap(([memberId, own]) => {
+    if (memberId === null) return [];
+    const count = new Set(own.map(({ shiftId }) => shiftId)).size;
+    const lines = listLines(own, ({ line }) => line);
+    return {
+      memberId,
+      type: 'scheduleChange' as const,
+      title: count === 1 ? `Your shift was ${event}` : `${count} of your shifts were ${event}`,
+      body: reason ? `${lines}\n“${reason}”` : lines,
+      shiftId: own[0].shiftId,
+    };
+  });
+  await sendAlerts(tx, alerts);
+}
