@@ -1,3 +1,4 @@
+export * from './ListSheet';
 export * from './QueryList';
 export * from './QueryScroll';
 export * from './ScreenFrame';

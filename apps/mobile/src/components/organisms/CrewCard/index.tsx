@@ -2,19 +2,21 @@ import { Fragment, type ReactNode } from 'react';
 import { Divider } from 'react-native-paper';
 
 import { Card } from '@/components/atoms';
+import { spotsOf } from '@/utils/spots/shiftSpots';
+import type { OpenSheet } from '@/utils/spots/spotActions';
 import type { Shift } from '@rigseat/domain';
 
 import { SpotRow } from '../SpotRow';
 
-type Props = { shift: Shift };
+type Props = { shift: Shift; onOpen: OpenSheet };
 
-export function CrewCard({ shift }: Props): ReactNode {
+export function CrewCard({ shift, onOpen }: Props): ReactNode {
   return (
     <Card>
-      {shift.spots.map((spot, index) => (
+      {spotsOf(shift).map((spot, index) => (
         <Fragment key={spot.id}>
           {index > 0 && <Divider bold />}
-          <SpotRow shift={shift} spot={spot} />
+          <SpotRow onOpen={onOpen} shift={shift} spot={spot} />
         </Fragment>
       ))}
     </Card>

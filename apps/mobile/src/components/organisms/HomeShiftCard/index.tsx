@@ -1,54 +1,63 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import House from 'lucide-react-native/icons/house';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
+import { Divider } from 'react-native-paper';
 
 import { Button, Card, IconAvatar } from '@/components/atoms';
-import { InlineRefusal, ListRow } from '@/components/molecules';
+import { InlineRefusal, SplitRow } from '@/components/molecules';
 import { useCurrentMember, useDepartment } from '@/context/DepartmentContext';
 import { useSignUp } from '@/hooks/shifts/useSignUp';
 import { joinFacts } from '@/utils/joinFacts';
-import { isOnShift, openSpotsOf } from '@/utils/shifts';
+import { openSpotsOf } from '@/utils/shifts';
+import { spotsOf } from '@/utils/spots/shiftSpots';
+import type { OpenSheet } from '@/utils/spots/spotActions';
 import { formatHours, type Shift } from '@rigseat/domain';
 
-type Props = { shift: Shift; onOpen: () => void };
+import { SpotRow } from '../SpotRow';
+
+type Props = { shift: Shift; onView: () => void; onOpen: OpenSheet };
 
 /** A Home Shift, offered beside the station shift that it overlaps. */
-export function HomeShiftCard({ shift, onOpen }: Props): ReactNode {
+export function HomeShiftCard({ shift, onView, onOpen }: Props): ReactNode {
   const { timezone } = useDepartment();
   const { memberId } = useCurrentMember();
   const signUp = useSignUp();
 
   const onCall = shift.spots.flatMap((spot) => spot.assigneeName ?? []).join(', ');
-  const openSpots = isOnShift(shift, memberId) ? [] : openSpotsOf(shift);
+  const ownSpots = spotsOf(shift).filter((spot) => spot.assigneeId === memberId);
+  const openSpots = ownSpots.length > 0 ? [] : openSpotsOf(shift);
   const offered = openSpots.find((spot) => spot.refusal === null) ?? openSpots[0];
 
   return (
     <Card>
-      <ListRow
+      <SplitRow
         leading={<IconAvatar icon={House} />}
+        opens={{ icon: ChevronRight, hint: 'Opens the Home Shift', onPress: onView }}
         subtitle={joinFacts(formatHours(shift, timezone), onCall || 'Nobody yet')}
         title="Respond from home"
         trailing={
-          offered ? (
+          offered && (
             <Button
               accessibilityHint="Home Shift"
               busy={signUp.isBusy}
               disabled={signUp.isOffline}
               label="Sign up"
               lockedReason={offered.refusal?.message}
-              onPress={() => signUp.run({ spotId: offered.id })}
-              variant="outlined"
-            />
-          ) : (
-            <Button
-              accessibilityHint="Home Shift"
-              label="View"
-              onPress={onOpen}
+              onPress={() =>
+                signUp.run({ spotId: offered.id, start: offered.start, end: offered.end })
+              }
               variant="outlined"
             />
           )
         }
       />
-      <InlineRefusal error={signUp.error} />
+      {ownSpots.length === 0 && <InlineRefusal error={signUp.error} />}
+      {ownSpots.map((spot) => (
+        <Fragment key={spot.id}>
+          <Divider bold />
+          <SpotRow onOpen={onOpen} shift={shift} spot={spot} />
+        </Fragment>
+      ))}
     </Card>
   );
 }

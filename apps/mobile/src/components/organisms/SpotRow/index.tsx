@@ -1,23 +1,33 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
 import { Avatar, Button, Column, IconAvatar, Pill } from '@/components/atoms';
-import { IconLine, InlineRefusal, ListRow } from '@/components/molecules';
+import { InlineRefusal, SplitRow } from '@/components/molecules';
 import { useCurrentMember, useDepartment } from '@/context/DepartmentContext';
 import { useSignUp } from '@/hooks/shifts/useSignUp';
+import { useSpotActions } from '@/hooks/shifts/useSpotActions';
 import { joinFacts } from '@/utils/joinFacts';
 import { describeNeeds } from '@/utils/shifts';
-import { formatHours, type Shift, type Spot } from '@rigseat/domain';
+import { isFilled, type ShiftSpot } from '@/utils/spots/shiftSpots';
+import type { OpenSheet } from '@/utils/spots/spotActions';
+import { formatHours, type Shift, type SpotOffer } from '@rigseat/domain';
 
-import { ClockInStatus } from './ClockInStatus';
+import { AssigneeDetails } from './AssigneeDetails';
+import { RequestHelpButton } from './RequestHelpButton';
 
-type Props = { shift: Shift; spot: Spot };
+type Props = { shift: Shift; spot: ShiftSpot; onOpen: OpenSheet };
 
-export function SpotRow({ shift, spot }: Props): ReactNode {
+function nameOffer({ state, isSwap }: SpotOffer): string {
+  if (state === 'pending') return 'Trade pending';
+  return isSwap ? 'Swap offered' : 'Giving away';
+}
+
+export function SpotRow({ shift, spot, onOpen }: Props): ReactNode {
   const department = useDepartment();
   const member = useCurrentMember();
   const signUp = useSignUp();
+  const hasMenu = useSpotActions(spot).length > 0;
 
   const isMine = spot.assigneeId === member.memberId;
   const isPart = spot.start !== shift.start || spot.end !== shift.end;
@@ -26,43 +36,51 @@ export function SpotRow({ shift, spot }: Props): ReactNode {
     isPart && formatHours(spot, department.timezone),
     needs !== '' && needs !== spot.label && `needs ${needs}`,
   );
+  const menu = hasMenu
+    ? {
+        icon: ChevronDown,
+        hint: 'Shows more actions',
+        onPress: () => onOpen({ name: 'menu', spot }),
+      }
+    : undefined;
+
+  if (isFilled(spot)) {
+    return (
+      <Column gap="sm">
+        <SplitRow
+          leading={<Avatar name={spot.assigneeName} />}
+          opens={menu}
+          subtitle={joinFacts(isMine && 'You', spot.label, facts)}
+          title={spot.assigneeName}
+          trailing={spot.offer && <Pill label={nameOffer(spot.offer)} tone="warning" />}
+        />
+        {!isMine && <InlineRefusal error={signUp.error} />}
+        <AssigneeDetails onOpen={onOpen} spot={spot} />
+      </Column>
+    );
+  }
 
   return (
     <Column gap="sm">
-      {spot.assigneeName === null ? (
-        <ListRow
-          leading={<IconAvatar dashed icon={Plus} tone={spot.required ? 'danger' : 'quiet'} />}
-          subtitle={joinFacts(spot.required ? 'Open' : 'Optional', facts)}
-          title={spot.label}
-          trailing={
-            <Button
-              accessibilityHint={spot.label}
-              busy={signUp.isBusy}
-              disabled={signUp.isOffline}
-              label="Sign up"
-              lockedReason={spot.refusal?.message}
-              onPress={() => signUp.run({ spotId: spot.id })}
-            />
-          }
-        />
-      ) : (
-        <ListRow
-          leading={<Avatar name={spot.assigneeName} />}
-          subtitle={joinFacts(isMine && 'You', spot.label, facts)}
-          title={spot.assigneeName}
-          trailing={
-            spot.offer && (
-              <Pill
-                label={spot.offer.state === 'offered' ? 'Giving away' : 'Trade pending'}
-                tone="warning"
-              />
-            )
-          }
-        />
-      )}
-      {spot.flag !== undefined && <IconLine icon={TriangleAlert} text={spot.flag} tone="warning" />}
-      {spot.assigneeId !== null && (isMine || member.isOfficer) && <ClockInStatus spot={spot} />}
-      {!isMine && <InlineRefusal error={signUp.error} />}
+      <SplitRow
+        leading={<IconAvatar dashed icon={Plus} tone={spot.required ? 'danger' : 'quiet'} />}
+        opens={menu}
+        subtitle={joinFacts(spot.required ? 'Open' : 'Optional', facts)}
+        title={spot.label}
+        trailing={
+          <Button
+            accessibilityHint={spot.label}
+            busy={signUp.isBusy}
+            disabled={signUp.isOffline}
+            label="Sign up"
+            lockedReason={spot.refusal?.message}
+            // The hours on screen, since a part may have grown or shrunk by now.
+            onPress={() => signUp.run({ spotId: spot.id, start: spot.start, end: spot.end })}
+          />
+        }
+      />
+      <InlineRefusal error={signUp.error} />
+      {member.isOfficer && spot.required && <RequestHelpButton onOpen={onOpen} spot={spot} />}
     </Column>
   );
 }

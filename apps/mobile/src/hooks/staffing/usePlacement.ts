@@ -1,0 +1,34 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import type { Api } from '@/data/client';
+import { queryKeys } from '@/data/queryKeys';
+import { assignSpot } from '@/data/services/shifts';
+import { fetchMemberChoices, moveToSpot } from '@/data/services/staffing';
+import { storeShift } from '@/data/shiftCache';
+import type { MemberChoice, MemberChoices, Shift } from '@rigseat/domain';
+
+import { useLookup } from '../useLookup';
+import { useWrite, type Write } from '../useWrite';
+
+type Placement = { spotId: string; member: MemberChoice; reason: string };
+
+function place(api: Api, { spotId, member, reason }: Placement): Promise<Shift> {
+  const body = { spotId, memberId: member.id, reason, override: member.canOverride };
+  return member.fromSpot
+    ? moveToSpot(api, { ...body, fromSpotId: member.fromSpot.id })
+    : assignSpot(api, body);
+}
+
+export function useMemberChoices(spotId: string): UseQueryResult<MemberChoices> {
+  return useLookup(queryKeys.memberChoices(spotId), (api) => fetchMemberChoices(api, spotId));
+}
+
+/** Assigns a member who is free, and moves one who is on duty in another spot. */
+export function usePlaceMember(): Write<Placement, Shift> {
+  return useWrite({
+    send: place,
+    store: storeShift,
+    success: (_shift, { member }) =>
+      `${member.displayName} ${member.fromSpot ? 'moved' : 'assigned'}`,
+  });
+}

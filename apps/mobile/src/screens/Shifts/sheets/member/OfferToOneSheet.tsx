@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { BottomSheet, SpotHeading } from '@/components/molecules';
+import type { Partner } from '@/hooks/trades/useTradeLookups';
+import { useOfferSpot } from '@/hooks/trades/useTradeWrites';
+
+import type { StepProps } from '../types';
+import { WriteButton } from '../WriteButton';
+import { StillYoursNote } from './StillYoursNote';
+
+type Props = StepProps & { partner: Partner };
+
+export function OfferToOneSheet({ spot, partner, onBack, onDone }: Props): ReactNode {
+  const offer = useOfferSpot();
+  const body = { spotId: spot.id, start: spot.start, end: spot.end, toMemberId: partner.id };
+
+  return (
+    <BottomSheet
+      footer={
+        <WriteButton label="Send offer" onPress={() => offer.run(body, onDone)} write={offer} />
+      }
+      onClose={onBack}
+      title={`Offer to ${partner.displayName}`}
+    >
+      <SpotHeading spot={spot} />
+      <StillYoursNote takerName={partner.displayName} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import { ConfirmDialog } from '@/components/molecules';
+import { useDepartment } from '@/context/DepartmentContext';
+import { useRelease } from '@/hooks/staffing/useRelease';
+import type { FilledSpot } from '@/utils/spots/shiftSpots';
+import { describeSpot } from '@rigseat/domain';
+
+import type { SheetProps } from '../types';
+
+type Props = SheetProps<FilledSpot> & { isUndo: boolean };
+
+export function WithdrawDialog({ spot, isUndo, onClose }: Props): ReactNode {
+  const { timezone } = useDepartment();
+  const release = useRelease();
+
+  return (
+    <ConfirmDialog
+      busy={release.isBusy}
+      cancelLabel="Keep the shift"
+      confirmLabel={isUndo ? 'Yes, undo' : 'Yes, withdraw'}
+      destructive
+      disabled={release.isOffline}
+      error={release.error}
+      message={`${describeSpot(spot, timezone)}.\n\nThe spot opens for others to take.`}
+      onCancel={onClose}
+      onConfirm={() => release.run({ spotId: spot.id, memberId: spot.assigneeId }, onClose)}
+      title={isUndo ? 'Undo your sign-up?' : 'Withdraw from this shift?'}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/atoms';
+import { IconLine, SpotHeading } from '@/components/molecules';
+import { usePlaceMember } from '@/hooks/staffing/usePlacement';
+import { describePost } from '@/utils/spots/memberChoices';
+import type { MemberChoice } from '@rigseat/domain';
+
+import type { StepProps } from '../types';
+import { ReasonSheet } from './ReasonSheet';
+
+type Props = StepProps & { member: MemberChoice };
+
+/** Confirms an assignment or a move. Passing an hour limit takes a reason. */
+export function PlacementSheet({ spot, member, onBack, onDone }: Props): ReactNode {
+  const place = usePlaceMember();
+  const verb = member.fromSpot ? 'Move' : 'Assign';
+
+  return (
+    <ReasonSheet
+      confirmLabel={member.canOverride ? `Override and ${verb.toLowerCase()}` : verb}
+      needsReason={member.canOverride}
+      onClose={onBack}
+      onConfirm={(reason) => place.run({ spotId: spot.id, member, reason }, onDone)}
+      title={`${verb} ${member.displayName}?`}
+      write={place}
+    >
+      <SpotHeading spot={spot} />
+      {member.fromSpot && (
+        <AppText tone="quiet">{`This leaves ${describePost(member.fromSpot)} open.`}</AppText>
+      )}
+      {member.refusal && (
+        <IconLine icon={TriangleAlert} text={member.refusal.message} tone="warning" />
+      )}
+    </ReasonSheet>
+  );
+}
