@@ -50,3 +50,6 @@ create table tracker_keys (
 );
 create index on tracker_keys (department_id);
 call wall_off('tracker_keys');
+
+create unique index one_tracked_certification on certifications (member_id, qualification)
+  where source = 'tracker';

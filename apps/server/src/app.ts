@@ -1,4 +1,5 @@
 import compression from 'compression';
+import cookieParser from 'cookie-parser';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 
@@ -7,14 +8,18 @@ import { notFound } from '@rigseat/domain';
 import { answerError } from './http/answerError';
 import { logRequests } from './http/logRequests';
 import { mountRoutes } from './http/mountRoutes';
+import { serveWebsite } from './http/serveWebsite';
 import { Refused } from './refused';
 import { routes } from './routes';
 import type { Services } from './services';
 
-export function buildApp(services: Services): Express {
+/** `websiteDirectory` holds the website's build. Without one, the app is the API alone. */
+export function buildApp(services: Services, websiteDirectory?: string): Express {
   const app = express();
-  app.use(logRequests(services.logger), helmet(), compression());
+  app.set('trust proxy', services.trustProxy ?? 0);
+  app.use(logRequests(services.logger), helmet(), compression(), cookieParser());
   mountRoutes(app, services, routes);
+  if (websiteDirectory) app.use(serveWebsite(websiteDirectory));
   app.use(() => {
     throw new Refused(notFound('address'));
   });

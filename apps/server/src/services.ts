@@ -17,4 +17,6 @@ export type Services = {
   sessionSecret: string;
   /** Where people reach this server, with no closing slash. Mailed links start with it. */
   publicUrl: string;
+  /** How many proxies stand in front. Rate limits need it to find the caller's own address. */
+  trustProxy?: number;
 };

@@ -26,7 +26,7 @@ export async function race(rows, requests, table = 'spots') {
   return responses;
 }
 
-async function countWaiting(client) {
+export async function countWaiting(client) {
   await client.query('select pg_stat_clear_snapshot()');
   const { rowCount } = await client.query(
     "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",

@@ -1,5 +1,8 @@
 import type { Request } from 'express';
 
+import { readSessionCookie } from './sessionCookie';
+
 export function readToken(request: Request): string {
-  return /^Bearer (.+)$/i.exec(request.get('authorization') ?? '')?.[1] ?? '';
+  const bearer = /^Bearer (.+)$/i.exec(request.get('authorization') ?? '')?.[1];
+  return bearer ?? readSessionCookie(request);
 }

@@ -4,8 +4,10 @@ import type { z } from 'zod';
 import { isOfficer, type Role, wrongRole } from '@rigseat/domain';
 
 import { inDepartment, type Tx } from '../db/transaction';
+import { lockSetUp } from '../features/departments/queries';
 import { authenticate, type Caller, callerIn } from '../features/sessions/authenticate';
 import type { Session } from '../features/sessions/queries';
+import { authenticateKey } from '../features/tracker/keys';
 import { Refused } from '../refused';
 import type { Services } from '../services';
 import { type Input, type InputSchemas, parseInput } from './parseInput';
@@ -25,9 +27,9 @@ type Declaration<Params, Query, Body, Answer> = InputSchemas<Params, Query, Body
   send?(response: Response, answer: Answer): void;
 };
 
-/** Made only by the three functions below, so no route exists without saying who may call it. */
+/** Made only by the functions below, so no route exists without saying who may call it. */
 export type Route = Declaration<unknown, unknown, unknown, unknown> & {
-  access: 'anyone' | 'account' | Role;
+  access: 'anyone' | 'account' | 'tracker' | Role;
   run(call: Call): Promise<unknown>;
 };
 
@@ -75,4 +77,34 @@ export function departmentRoute<Params, Query, Body, Answer = void>(
     return inDepartment(services, caller, (tx) => route.handle({ ...input, tx, caller }));
   }
   return { ...route, run };
+}
+
+/** For an admin's change to the set-up or the roster. A department's go one at a time. */
+export function setUpRoute<Params, Query, Body, Answer = void>(
+  route: Declaration<Params, Query, Body, Answer> & {
+    handle(call: Input<Params, Query, Body> & { tx: Tx; caller: Caller }): Promise<NoInfer<Answer>>;
+  },
+): Route {
+  return departmentRoute({
+    ...route,
+    access: 'admin',
+    handle: async (call) =>
+      route.handle({ ...call, tx: await lockSetUp(call.tx, call.caller.accountId) }),
+  });
+}
+
+/** For the certification tracker, in the department whose key it sends. */
+export function trackerRoute<Params, Query, Body, Answer = void>(
+  route: Declaration<Params, Query, Body, Answer> & {
+    handle(call: Input<Params, Query, Body> & { tx: Tx }): Promise<NoInfer<Answer>>;
+  },
+): Route {
+  async function run({ services, request }: Call): Promise<Answer> {
+    const owner = await authenticateKey(services, readToken(request));
+    const input = parseInput(route, request);
+    return inDepartment(services, owner, async (tx) =>
+      route.handle({ ...input, tx: await lockSetUp(tx) }),
+    );
+  }
+  return { ...route, access: 'tracker', run };
 }

@@ -1,4 +1,8 @@
 import { mailAlerts, pushAlerts } from '../features/alerts/deliver';
+import { mailReset } from '../features/auth/passwordReset';
+import { purgeAccounts } from '../features/auth/purgeAccounts';
+import { reviewRosterAgain } from '../features/departments/reviewRoster';
+import { mailInvitation } from '../features/invitations/mailInvitation';
 import { publishNextStep } from '../features/publishing/publishNextStep';
 import { listMembersToRemind } from '../features/reminders/queries';
 import { sendReminders } from '../features/reminders/sendReminders';
@@ -7,9 +11,9 @@ import { findMorningRounds, sendMorningRound } from '../features/sweeps/morningR
 import { purgeAlerts } from '../features/sweeps/purgeAlerts';
 import { listMembersToReview, listStartedTrades } from '../features/sweeps/queries';
 import { reviewFlags } from '../features/sweeps/reviewFlags';
+import type { Services } from '../services';
 import { PRIORITY, tidyJobs } from './queries';
 import { sweep } from './sweep';
-import type { Services } from '../services';
 
 /** What a job does. It may run more than once, and is retried with back-off when it throws. */
 export type Task = (services: Services, payload: unknown) => Promise<void>;
@@ -19,12 +23,21 @@ export const tasks: Record<string, Task> = {
   publishNextStep,
   ...sweep('reminders', { find: listMembersToRemind, act: sendReminders }),
   ...sweep('startedTrades', { find: listStartedTrades, act: lapseStartedTrades }),
-  ...sweep('morningRounds', { find: findMorningRounds, act: sendMorningRound, priority: PRIORITY.bulk }),
+  ...sweep('morningRounds', {
+    find: findMorningRounds,
+    act: sendMorningRound,
+    priority: PRIORITY.bulk,
+  }),
   ...sweep('flags', { find: listMembersToReview, act: reviewFlags, priority: PRIORITY.bulk }),
+  reviewRosterAgain,
+  purgeAccounts,
   purgeAlerts,
-  tidyJobs: ({ db }) => tidyJobs(db),};
+  tidyJobs: ({ db }) => tidyJobs(db),
+};
 
 /** These have workers of their own, so that a slow mail server holds up nothing else. */
 export const mailTasks: Record<string, Task> = {
   mailAlerts,
+  mailInvitation,
+  mailReset,
 };

@@ -1,3 +1,4 @@
+export * from '../refusals/roster';
 export * from './accounts';
 // What only the website and the server need. It stays out of the phone's bundle.
 export * from './cycles';
@@ -11,4 +12,3 @@ export * from './shifts';
 export * from './templates';
 export * from './tracker';
 export * from './wallHours';
-export * from '../refusals/roster';

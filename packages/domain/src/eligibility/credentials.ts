@@ -27,7 +27,7 @@ export function expiryOf(key: string, certifications: CertificationRecord[]): st
 }
 
 /** The key itself and all that it covers, directly or through another. */
-function keysCoveredBy(key: string, qualifications: Qualification[]): Set<string> {
+export function keysCoveredBy(key: string, qualifications: Qualification[]): Set<string> {
   const keys = new Set([key]);
   for (const reached of keys) {
     const covers = qualifications.find((each) => each.key === reached)?.covers ?? [];

@@ -33,3 +33,18 @@ export function tooManyTries(wait: number): Reason {
 export function codeNotSent(): Reason {
   return { code: 'code_not_sent', message: 'Your code could not be e-mailed. Try again shortly.' };
 }
+
+export function linkExpired(): Reason {
+  return {
+    code: 'link_expired',
+    message: 'This link has been used, replaced or has expired. Ask for a new one.',
+  };
+}
+
+export function notFromWebsite(): Reason {
+  return { code: 'not_from_website', message: 'Only the Rigseat website can make this request.' };
+}
+
+export function unknownKey(): Reason {
+  return { code: 'unknown_key', message: 'That department key is unknown or revoked.' };
+}

@@ -1,14 +1,18 @@
 import {
   codeBodySchema,
   codeRequiredSchema,
+  forgotPasswordBodySchema,
   loginAnswerSchema,
   loginBodySchema,
   resendCodeBodySchema,
   signedInSchema,
 } from '@rigseat/domain';
+import { resetPasswordBodySchema } from '@rigseat/domain/admin';
 
 import { accountRoute, publicRoute, type Route } from '../../http/route';
+import { clearSessionCookie } from '../../http/sessionCookie';
 import { deleteSession } from '../sessions/queries';
+import { requestReset, resetPassword } from './passwordReset';
 import { resendCode, verifyCode } from './secondStep';
 import { signIn } from './signIn';
 
@@ -41,6 +45,23 @@ export const authRoutes: Route[] = [
     method: 'post',
     path: '/auth/logout',
     summary: 'Ends this session',
-    handle: ({ services, session }) => deleteSession(services.db, session.id),
+    async handle({ services, response, session }) {
+      await deleteSession(services.db, session.id);
+      clearSessionCookie(response, services.publicUrl);
+    },
+  }),
+  publicRoute({
+    method: 'post',
+    path: '/auth/forgot-password',
+    summary: 'Mails a reset link. An unknown address gets the same answer',
+    body: forgotPasswordBodySchema,
+    handle: ({ services, request, body }) => requestReset(services, body.email, request.ip),
+  }),
+  publicRoute({
+    method: 'post',
+    path: '/auth/reset-password',
+    summary: "Sets a new password, and ends all of the account's sessions",
+    body: resetPasswordBodySchema,
+    handle: ({ services, request, body }) => resetPassword(services, body, request.ip),
   }),
 ];

@@ -2,6 +2,7 @@ import {
   DAY,
   departmentRequired,
   HOUR,
+  type Instant,
   isOfficer,
   type Membership,
   notSignedIn,
@@ -22,16 +23,21 @@ export type Caller = Membership & { accountId: string };
 export async function authenticate(services: Services, token: string): Promise<Session> {
   const sessionId = await sessionIdOf(services.sessionSecret, token);
   const session = sessionId && (await findSession(services.db, sessionId));
-  if (!session || session.memberships.length === 0) throw new Refused(notSignedIn());
-
-  const needsSecondStep = session.memberships.some(({ role }) => isOfficer(role));
-  if (needsSecondStep && !session.passedSecondStep) throw new Refused(notSignedIn());
-
   const now = services.clock.now();
-  const idle = timeBetween(session.lastUsedAt, now);
-  if (idle >= LONGEST_IDLE) throw new Refused(notSignedIn());
-  if (idle >= HOUR) await markSessionUsed(services.db, session.id, now);
+  if (!session || !isSignedIn(session, now)) throw new Refused(notSignedIn());
+
+  if (timeBetween(session.lastUsedAt, now) >= HOUR) {
+    await markSessionUsed(services.db, session.id, now);
+  }
   return session;
+}
+
+export function isSignedIn(
+  { memberships, passedSecondStep, lastUsedAt }: Session,
+  now: Instant,
+): boolean {
+  const lacksSecondStep = !passedSecondStep && memberships.some(({ role }) => isOfficer(role));
+  return memberships.length > 0 && !lacksSecondStep && timeBetween(lastUsedAt, now) < LONGEST_IDLE;
 }
 
 export function callerIn(session: Session, departmentId: string | undefined): Caller {

@@ -2,6 +2,7 @@ import { type Expression, type RawBuilder, sql } from 'kysely';
 
 import type { Instant, Membership } from '@rigseat/domain';
 
+import { anyOf } from '../../db/anyOf';
 import type { Db } from '../../db/connect';
 
 export type Session = {
@@ -33,14 +34,20 @@ export async function listMemberships(db: Db, accountId: string): Promise<Member
   return row.memberships;
 }
 
-export function findSession(db: Db, sessionId: string): Promise<Session | undefined> {
+function selectSessions(db: Db) {
   return db
     .selectFrom('sessions')
     .innerJoin('accounts', 'accounts.id', 'sessions.accountId')
     .select(['sessions.id', 'accountId', 'email', 'passedSecondStep', 'lastUsedAt'])
-    .select(membershipsOf(sql.ref('accounts.id')).as('memberships'))
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirst();
+    .select(membershipsOf(sql.ref('accounts.id')).as('memberships'));
+}
+
+export function findSession(db: Db, sessionId: string): Promise<Session | undefined> {
+  return selectSessions(db).where('sessions.id', '=', sessionId).executeTakeFirst();
+}
+
+export function listSessions(db: Db, sessionIds: string[]): Promise<Session[]> {
+  return selectSessions(db).where('sessions.id', '=', anyOf(sessionIds)).execute();
 }
 
 export async function insertSession(

@@ -1,7 +1,8 @@
-import { sql } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 
 import type { Station } from '@rigseat/domain';
 
+import type { Stations } from '../../db/tables';
 import type { Tx } from '../../db/transaction';
 
 const byName = new Intl.Collator('en-US', { numeric: true });
@@ -25,4 +26,23 @@ export function findOrAddStation(tx: Tx, name: string): Promise<Station> {
     )
     .returning(['id', 'name'])
     .executeTakeFirstOrThrow();
+}
+
+export async function updateStation(
+  tx: Tx,
+  stationId: string,
+  changes: Updateable<Stations>,
+): Promise<void> {
+  await tx.db.updateTable('stations').set(changes).where('id', '=', stationId).execute();
+}
+
+export async function countUpcomingShiftsAt(tx: Tx, stationId: string): Promise<number> {
+  const { count } = await tx.db
+    .selectFrom('shifts')
+    .select(tx.db.fn.countAll<number>().as('count'))
+    .where('stationId', '=', stationId)
+    .where('cancelledAt', 'is', null)
+    .where('endsAt', '>', tx.now)
+    .executeTakeFirstOrThrow();
+  return count;
 }

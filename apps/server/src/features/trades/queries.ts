@@ -90,6 +90,11 @@ export async function listLiveTradesOn(tx: Tx, spotIds: string[]): Promise<Trade
   );
 }
 
+/** Offers that were made to the member, and their pick-ups that wait for approval. */
+export function listLiveTradesTo(tx: Tx, memberId: string): Promise<TradeRow[]> {
+  return listTrades(tx, sql`${isLive} and to_member_id = ${memberId}`);
+}
+
 /** Trades that the member gave, took or once picked up: those that are live or changed after `since`. */
 export function listTradesOf(tx: Tx, memberId: string, since: Instant): Promise<TradeRow[]> {
   return listTrades(

@@ -1,0 +1,13 @@
+import { faultyField } from '@rigseat/domain';
+
+import type { Tx } from '../../db/transaction';
+import { Refused } from '../../refused';
+
+/** Refuses, as a fault of `field`, a key that is not one of the department's qualifications. */
+export function checkKeys(tx: Tx, field: string, keys: string[] = []): void {
+  const known = tx.department.qualifications.map(({ key }) => key);
+  const unknown = keys.find((key) => !known.includes(key));
+  if (unknown !== undefined) {
+    throw new Refused(faultyField(field, `This department has no qualification “${unknown}”`));
+  }
+}
