@@ -20,6 +20,7 @@ export type StackRoutes = {
   // Signed in
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ShiftDetail: { shiftId: string };
+  Gaps: undefined;
   ReportForm: { spot: SpotSummary; clockedInAt: Instant };
   FiledReport: { spot: SpotSummary };
   Approvals: undefined;
