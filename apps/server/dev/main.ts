@@ -5,7 +5,10 @@ import { buildApp } from '../src/app';
 import { systemClock } from '../src/clock';
 import { connect } from '../src/db/connect';
 import { createLogger } from '../src/logger';
+import { createSocketPushSender } from '../src/push/socketPushSender';
+import { createSocketServer } from '../src/push/socketServer';
 import type { Services } from '../src/services';
+import { startServer } from '../src/startServer';
 import { databaseUrl, prepareDatabase } from './databases';
 import { printingMailer } from './printingMailer';
 import { loadSample } from './sample/loadSample';
@@ -19,12 +22,12 @@ const {
 
 await prepareDatabase(DEV_DATABASE);
 const logger = createLogger('warn');
+const core = { ...connect(databaseUrl(DEV_DATABASE), logger), logger, clock: systemClock };
+const io = createSocketServer(core);
 const services: Services = {
-  ...connect(databaseUrl(DEV_DATABASE), logger),
-  logger,
-  clock: systemClock,
+  ...core,
   mailer: printingMailer,
-  pushSender: { send: async (pushes) => console.log(pushes) },
+  pushSender: createSocketPushSender(io, core),
   sessionSecret: 'this secret signs dev sessions only',
   publicUrl: PUBLIC_URL,
 };
@@ -32,7 +35,8 @@ await loadSample(services);
 
 // The preview is a page from another port, and needs the Date header to set its clock.
 const allowPreview = cors({ exposedHeaders: ['Date'], maxAge: 3600 });
-express().use(allowPreview, buildApp(services)).listen(Number(PORT));
+const app = express().use(allowPreview, buildApp(services));
+await startServer(services, { app, io, port: Number(PORT), runsJobs: true });
 
 console.log(`
 Server          http://localhost:${PORT}

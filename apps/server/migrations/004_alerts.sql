@@ -48,6 +48,7 @@ create table alerts (
   event_key text,
   created_at timestamptz not null,
   read boolean not null default false,
+  mailed_at timestamptz,
   foreign key (department_id, member_id) references members (department_id, id)
 );
 create index on alerts (member_id, position);

@@ -21,3 +21,20 @@ export async function enqueueJobs(
   }));
   await sql`select enqueue_jobs(${JSON.stringify(specs)})`.execute(db);
 }
+
+/** graphile-worker stamps its jobs by the database's clock, so ours has no say here. */
+export async function tidyJobs(db: Db): Promise<void> {
+  // Left alone, the jobs of a process that was killed would stay locked for four hours.
+  await sql`
+    select graphile_worker.force_unlock_workers(array(
+      select locked_by from graphile_worker.jobs
+      group by locked_by having max(locked_at) < now() - interval '1 minute'
+    ))
+  `.execute(db);
+  await sql`
+    select from graphile_worker.complete_jobs(array(
+      select id from graphile_worker.jobs
+      where attempts >= max_attempts and run_at < now() - interval '7 days'
+    ))
+  `.execute(db);
+}

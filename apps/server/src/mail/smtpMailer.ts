@@ -9,7 +9,7 @@ const TIMEOUTS = {
   dnsTimeout: 5000,
   connectionTimeout: 8000,
   greetingTimeout: 8000,
-  socketTimeout: 30_000,
+  socketTimeout: 20_000,
 };
 
 export function createSmtpMailer(

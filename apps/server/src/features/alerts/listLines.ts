@@ -1,4 +1,4 @@
-const MOST_LINES = 10;
+export const MOST_LINES = 10;
 
 /** An alert's body for several things: a line each for the first few, then a count of the rest. */
 export function listLines<Item>(items: Item[], lineOf: (item: Item) => string): string {

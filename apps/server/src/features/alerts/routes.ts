@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
-import { alertPageSchema, idParamsSchema } from '@rigseat/domain';
+import { alertPageSchema, idParamsSchema, syncSchema } from '@rigseat/domain';
 
-import { departmentRoute, type Route } from '../../http/route';
+import { accountRoute, departmentRoute, type Route } from '../../http/route';
 import { markAllRead, markOneRead, readInbox } from './inbox';
+import { readSync } from './readSync';
 
 const cursorSchema = z.string().regex(/^\d{0,15}$/, "Give an earlier page's nextCursor");
 
@@ -31,5 +32,12 @@ export const alertRoutes: Route[] = [
     access: 'member',
     summary: "Marks all the caller's alerts as read",
     handle: ({ tx, caller }) => markAllRead(tx, caller),
+  }),
+  accountRoute({
+    method: 'get',
+    path: '/me/sync',
+    summary: 'Gives a phone the alerts that it may have missed, and the reminders to schedule',
+    answer: syncSchema,
+    handle: ({ services, session }) => readSync(services, session),
   }),
 ];

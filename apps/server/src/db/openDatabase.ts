@@ -1,0 +1,24 @@
+import type { Logger } from 'pino';
+
+import type { Services } from '../services';
+import { connect } from './connect';
+import { migrate } from './migrate';
+
+/** Connects and migrates. Throws one sentence for the operator when the database does not answer. */
+export async function openDatabase(
+  databaseUrl: string,
+  migrations: string,
+  logger: Logger,
+): Promise<Pick<Services, 'db' | 'pool'>> {
+  const { db, pool } = connect(databaseUrl, logger);
+  try {
+    await pool.query('select');
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new Error(`PostgreSQL did not answer at DATABASE_URL (${message || code}).`, {
+      cause: error,
+    });
+  }
+  await migrate(pool, migrations, logger);
+  return { db, pool };
+}
