@@ -10,8 +10,18 @@ export default defineConfig({
   clearScreen: false,
   // The server puts a fresh nonce in this one's place each time it sends the page.
   html: { cspNonce: 'CSP_NONCE' },
-  // The content security policy allows no font from a data: address.
-  build: { assetsInlineLimit: 0 },
+  build: {
+    // The content security policy allows no font from a data: address.
+    assetsInlineLimit: 0,
+    rolldownOptions: {
+      // React changes seldom, so browsers keep its file from one release to the next.
+      output: {
+        codeSplitting: {
+          groups: [{ name: 'react', test: /node_modules.react(-dom|-router)?[\\/]/ }],
+        },
+      },
+    },
+  },
   server: {
     port: Number(WEB_PORT),
     strictPort: true,

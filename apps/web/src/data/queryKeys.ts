@@ -5,4 +5,7 @@ export const queryKeys = {
   department: ['department'],
   stations: ['stations'],
   members: ['members'],
+  removal: (memberId: string) => ['removal', memberId] as const,
+  checklist: ['checklist'],
+  trackerKeys: ['trackerKeys'],
 } as const;

@@ -1,13 +1,27 @@
-import { type LucideIcon } from 'lucide-react';
+import {
+  BadgeCheck,
+  KeyRound,
+  ListChecks,
+  type LucideIcon,
+  Settings,
+  Users,
+  Warehouse,
+} from 'lucide-react';
 
 type Entry = { label: string; to: string; icon: LucideIcon; adminOnly?: boolean };
 type Section = { title: string; entries: Entry[] };
 
 const shifts: Entry[] = [];
 
-const people: Entry[] = [];
+const people: Entry[] = [{ label: 'Roster', to: '/roster', icon: Users }];
 
-const setUp: Entry[] = [];
+const setUp: Entry[] = [
+  { label: 'Checklist', to: '/checklist', icon: ListChecks, adminOnly: true },
+  { label: 'Settings', to: '/settings', icon: Settings, adminOnly: true },
+  { label: 'Stations', to: '/stations', icon: Warehouse, adminOnly: true },
+  { label: 'Qualifications', to: '/qualifications', icon: BadgeCheck, adminOnly: true },
+  { label: 'Tracker', to: '/tracker', icon: KeyRound, adminOnly: true },
+];
 
 const sections: Section[] = [
   { title: 'Shifts', entries: shifts },

@@ -26,9 +26,20 @@ const accountPages: RouteObject[] = [
   ),
 ];
 
-const officerPages: RouteObject[] = [];
+const officerPages: RouteObject[] = [
+  page('roster', async () => (await import('@/pages/Roster/RosterPage')).RosterPage),
+];
 
-const adminPages: RouteObject[] = [];
+const adminPages: RouteObject[] = [
+  page('checklist', async () => (await import('@/pages/Checklist/ChecklistPage')).ChecklistPage),
+  page('settings', async () => (await import('@/pages/Settings/SettingsPage')).SettingsPage),
+  page('stations', async () => (await import('@/pages/Stations/StationsPage')).StationsPage),
+  page(
+    'qualifications',
+    async () => (await import('@/pages/Qualifications/QualificationsPage')).QualificationsPage,
+  ),
+  page('tracker', async () => (await import('@/pages/Tracker/TrackerPage')).TrackerPage),
+];
 
 export const router = createBrowserRouter(
   [

@@ -1,13 +1,17 @@
 export { ConfirmDialog } from './ConfirmDialog';
 export { Dialog } from './Dialog';
+export { DialogButton } from './DialogButton';
 export { EmptyState } from './EmptyState';
 export { InlineRefusal } from './InlineRefusal';
+export { NameCell } from './NameCell';
 export { NumberField } from './NumberField';
 export { PageHeader } from './PageHeader';
 export { PageTabs } from './PageTabs';
 export { PasswordField } from './PasswordField';
+export { RowActions } from './RowActions';
 export { SearchInput } from './SearchInput';
 export { SectionCard } from './SectionCard';
 export { SelectField } from './SelectField';
 export { SwitchField } from './SwitchField';
 export { TextField } from './TextField';
+export { UnsavedGuard } from './UnsavedGuard';

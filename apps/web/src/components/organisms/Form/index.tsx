@@ -28,12 +28,14 @@ export function Form<Values extends FieldValues, Body, Answer>({
 }: FormProps<Values, Body, Answer> & { actions: ReactNode }): ReactNode {
   const { errors } = useFormState({ control: form.control });
 
+  function showFault(name: string, message: string): void {
+    form.setError(name as Path<Values>, { message }, { shouldFocus: true });
+  }
+
   function showRefusal(error: Error, { elements }: HTMLFormElement): void {
     const faults = Object.entries((error instanceof CallFailed && error.refusal.fields) || {});
     const inSight = faults.filter(([name]) => elements.namedItem(name));
-    for (const [name, message] of inSight) {
-      form.setError(name as Path<Values>, { message }, { shouldFocus: true });
-    }
+    for (const [name, message] of inSight) showFault(name, message);
     if (inSight.length === 0 || inSight.length < faults.length) {
       form.setError('root.server', { message: error.message });
     }
@@ -42,10 +44,18 @@ export function Form<Values extends FieldValues, Body, Answer>({
   function submit(event: SubmitEvent<HTMLFormElement>): void {
     // React passes a dialog's submit on to a form that the dialog was opened from.
     event.stopPropagation();
+    event.preventDefault();
     const element = event.currentTarget;
+
+    // A date that is half typed reads as empty, and saving it would erase the one on file.
+    const unfinished = [...element.querySelectorAll('input')].find(
+      ({ validity }) => validity.badInput,
+    );
+    if (unfinished) return showFault(unfinished.name, `Enter a whole, real ${unfinished.type}`);
+
     void form.handleSubmit((body) =>
       write.mutateAsync(body).then(onDone, (error: Error) => showRefusal(error, element)),
-    )(event);
+    )();
   }
 
   return (

@@ -11,6 +11,10 @@ export type Column<Row> = {
   visibleFrom?: MantineBreakpoint;
 };
 
+export function actionsColumn<Row>(cell: (row: Row) => ReactNode): Column<Row> {
+  return { heading: 'Actions', hidesHeading: true, align: 'right', cell };
+}
+
 export type Sorting = { heading: string; direction: 'ascending' | 'descending' };
 
 const collator = new Intl.Collator('en-US', { numeric: true });

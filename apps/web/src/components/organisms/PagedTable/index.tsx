@@ -1,7 +1,7 @@
 import { Card, Table } from '@mantine/core';
 import { type ReactNode, useRef, useState } from 'react';
 
-import { type Column, type Sorting, sortRows } from './columns';
+import { actionsColumn, type Column, type Sorting, sortRows } from './columns';
 import { Heading } from './Heading';
 import { Pager } from './Pager';
 import classes from './styles.module.css';
@@ -13,17 +13,20 @@ type Props<Row> = {
   columns: Column<Row>[];
   rows: Row[];
   rowKey: (row: Row) => number | string;
+  rowActions?: (row: Row) => ReactNode;
   pageSize?: number;
 };
 
 /** Sorts and pages in the browser. A new `key` sends it back to its first page. */
 export function PagedTable<Row>({
   label,
-  columns,
+  columns: dataColumns,
   rows,
   rowKey,
+  rowActions,
   pageSize = 50,
 }: Props<Row>): ReactNode {
+  const columns = rowActions ? [...dataColumns, actionsColumn(rowActions)] : dataColumns;
   const [sorting, setSorting] = useState<Sorting | null>(null);
   const [chosenPage, setChosenPage] = useState(1);
   const page = Math.min(chosenPage, Math.ceil(rows.length / pageSize));

@@ -4,7 +4,7 @@ import { Menu } from 'lucide-react';
 import type { ReactNode } from 'react';
 
 import { BrandMark, IconButton } from '@/components/atoms';
-import { Sidebar } from '@/components/organisms';
+import { SetUpBanner, Sidebar } from '@/components/organisms';
 import { useSession } from '@/context/SessionContext';
 
 import classes from './styles.module.css';
@@ -37,6 +37,7 @@ export function SignedInLayout({ children }: Props): ReactNode {
         </Drawer.Content>
       </Drawer.Root>
       <main className={classes.content} id="content">
+        <SetUpBanner />
         {children}
       </main>
     </div>

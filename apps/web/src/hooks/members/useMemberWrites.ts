@@ -1,0 +1,49 @@
+import { useSession } from '@/context/SessionContext';
+import * as members from '@/data/services/members';
+import { countOf } from '@rigseat/domain';
+import type { CertificationsBody, Invited, Member, MemberBody } from '@rigseat/domain/admin';
+
+import { useWrite, type Write } from '../useWrite';
+
+/** Without an id it adds a member. */
+export function useSaveMember(id?: string): Write<MemberBody, Member> {
+  return useWrite({
+    send: (api, body: MemberBody) =>
+      id ? members.changeMember(api, id, body) : members.addMember(api, body),
+    success: ({ displayName }) => `${displayName} ${id ? 'saved' : 'is on the roster'}`,
+  });
+}
+
+export function useSetActive(id: string): Write<boolean, Member> {
+  return useWrite({
+    send: (api, active: boolean) => members.changeMember(api, id, { active }),
+    success: ({ displayName, active }) => `${displayName} is ${active ? 'active' : 'inactive'}`,
+  });
+}
+
+export function useSaveCertifications(id: string): Write<CertificationsBody> {
+  return useWrite({
+    send: (api, body: CertificationsBody) => members.saveCertifications(api, id, body),
+    success: 'Certifications saved',
+  });
+}
+
+export function useRemoveMember(): Write<string> {
+  return useWrite({ send: members.removeMember, success: 'Removed from the roster' });
+}
+
+function useInvitedNotice(): (count: number) => string {
+  const { department } = useSession();
+  const fate = department.enabled ? 'sent' : 'will go when you enable the department';
+  return (count) => `${countOf(count, 'invitation')} ${fate}`;
+}
+
+export function useInviteMember(): Write<string> {
+  const notice = useInvitedNotice();
+  return useWrite({ send: members.inviteMember, success: notice(1) });
+}
+
+export function useInviteMembers(): Write<string[], Invited> {
+  const notice = useInvitedNotice();
+  return useWrite({ send: members.inviteMembers, success: ({ invited }) => notice(invited) });
+}
