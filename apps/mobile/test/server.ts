@@ -19,6 +19,7 @@ export const server = {
   url: () => world.url,
   setTime: (wallClock) => command('setTime', wallClock),
   runJobs: () => command('runJobs'),
+  runSweeps: () => command('runSweeps'),
   mails: () => command('mails'),
 };
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { PermissionPrompt } from '@/components/organisms';
 import { OverlayHost } from '@/context/OverlayContext';
+import { useFollowTap } from '@/hooks/notifications/useNotificationTaps';
 import { FiledReportScreen } from '@/screens/Reports/FiledReport';
 import { ReportFormScreen } from '@/screens/Reports/ReportForm';
 import { CalendarSubscriptionScreen } from '@/screens/Settings/CalendarSubscription';
@@ -18,6 +19,8 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 /** Sheets and dialogs are drawn here, where they can still read the department. */
 export function SignedInStack(): ReactNode {
+  useFollowTap();
+
   return (
     <OverlayHost>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -2,7 +2,6 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
 import { useMyShiftsPrefetch } from '@/hooks/duty/useMyShiftsPrefetch';
-import { useFollowTap } from '@/hooks/notifications/useNotificationTaps';
 import { useReportOutbox } from '@/hooks/reports/useReportOutbox';
 import { useTabCounts } from '@/hooks/useTabCounts';
 import { AlertsScreen } from '@/screens/Root/Alerts';
@@ -18,7 +17,6 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs(): ReactNode {
   const counts = useTabCounts();
-  useFollowTap();
   useMyShiftsPrefetch();
   useReportOutbox();
 

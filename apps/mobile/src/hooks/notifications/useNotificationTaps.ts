@@ -24,7 +24,10 @@ export function useNotificationTaps(): void {
   }, [notifications, store]);
 }
 
-/** Opens the waiting tap's shift, or the inbox when it has none. */
+/**
+ * Opens the waiting tap's shift, or the inbox when it has none. Call it above the stack:
+ * a navigator that is still mounting undoes a move made by one of its own screens.
+ */
 export function useFollowTap(): void {
   const navigation = useStackNavigation();
   const dispatch = useStoreDispatch();
