@@ -6,16 +6,17 @@ import type { Storage } from '@/services/types';
 
 import { persisted } from './persisted';
 import { connectionSlice, savedConnectionSchema } from './slices/connection';
-import { draftsSlice, savedDraftsSchema } from './slices/drafts';
+import { draftsSlice, draftsWritten, savedDraftsSchema } from './slices/drafts';
 import { notificationsSlice, savedNotificationsSchema } from './slices/notifications';
 import { preferencesSchema, preferencesSlice } from './slices/preferences';
 import { savedSessionSchema, sessionSlice } from './slices/session';
+import { watchedStorage } from './watchedStorage';
 
-function buildStore(storage: Storage) {
+function buildStore(storage: Storage, draftStorage: Storage) {
   const reducer = {
     connection: persisted(storage, connectionSlice, savedConnectionSchema),
     notifications: persisted(storage, notificationsSlice, savedNotificationsSchema),
-    drafts: persisted(storage, draftsSlice, savedDraftsSchema),
+    drafts: persisted(draftStorage, draftsSlice, savedDraftsSchema),
     preferences: persisted(storage, preferencesSlice, preferencesSchema),
     session: persisted(storage, sessionSlice, savedSessionSchema),
   };
@@ -30,7 +31,8 @@ function buildStore(storage: Storage) {
 type Store = ReturnType<typeof buildStore>;
 
 export function openStore(storage: Storage): { store: Store; persistor: Persistor } {
-  const store = buildStore(storage);
+  const draftStorage = watchedStorage(storage, (isSaved) => store.dispatch(draftsWritten(isSaved)));
+  const store: Store = buildStore(storage, draftStorage);
   return { store, persistor: persistStore(store) };
 }
 

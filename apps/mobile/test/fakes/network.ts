@@ -5,7 +5,7 @@ import { createServer, request as forward } from 'node:http';
 export async function createNetwork(serverUrl) {
   const listeners = new Set();
   const requests = [];
-  const answersToLose = new Set();
+  const answersToLose = new Map();
   const callsToFail = new Set();
   let isConnected = true;
   let reachesServer = true;
@@ -20,6 +20,7 @@ export async function createNetwork(serverUrl) {
 
     const { method, headers } = request;
     const onward = forward(serverUrl + request.url, { method, headers, agent: false }, (answer) => {
+      answersToLose.get(call)?.();
       if (answersToLose.delete(call)) return response.destroy();
       answer.pipe(response.writeHead(answer.statusCode, answer.headers));
     });
@@ -50,8 +51,8 @@ export async function createNetwork(serverUrl) {
     goOnline: () => setConnected(true),
     /** Calls fail although the phone still shows a signal. */
     loseServer: () => (reachesServer = false),
-    /** The server acts on the next such call, but the phone never hears back. */
-    loseNextAnswer: (call) => answersToLose.add(call),
+    /** The server acts on the next such call, but the phone never hears back. Resolves then. */
+    loseNextAnswer: (call) => new Promise((resolve) => answersToLose.set(call, resolve)),
     /** The next such call gets a 502, as from a proxy whose server has died. */
     failNext: (call) => callsToFail.add(call),
     /** Keeps matching calls waiting until the returned function is called. */

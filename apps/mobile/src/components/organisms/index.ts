@@ -14,6 +14,7 @@ export * from './CrewCard';
 export * from './DeclineSheet';
 export * from './DiscardDraft';
 export * from './DraftCard';
+export * from './DraftTrouble';
 export * from './EmptyDay';
 export * from './GapsLink';
 export * from './GiveawayCard';

@@ -1,7 +1,20 @@
 import { partialMatchKey, type QueryKey } from '@tanstack/react-query';
 import type { z } from 'zod';
 
-import { alertPageSchema, assignmentListSchema, assignmentPageSchema, departmentSchema, gapListSchema, monthHoursSchema, monthScheduleSchema, myCertificationsSchema, prefsSchema, stationListSchema, timeAwayListSchema, tradeListSchema } from '@rigseat/domain';
+import {
+  alertPageSchema,
+  assignmentListSchema,
+  assignmentPageSchema,
+  departmentSchema,
+  gapListSchema,
+  monthHoursSchema,
+  monthScheduleSchema,
+  myCertificationsSchema,
+  prefsSchema,
+  stationListSchema,
+  timeAwayListSchema,
+  tradeListSchema,
+} from '@rigseat/domain';
 
 import { pagesOf } from '../paging';
 import { queryKeys } from '../queryKeys';

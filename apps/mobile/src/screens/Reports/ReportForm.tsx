@@ -1,10 +1,8 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { Card } from '@/components/atoms';
-import { IconLine, SpotTitle } from '@/components/molecules';
-import { DiscardDraft, ReportFields, WaitingReport } from '@/components/organisms';
+import { SpotTitle } from '@/components/molecules';
+import { DiscardDraft, DraftTrouble, ReportFields, WaitingReport } from '@/components/organisms';
 import { ScrollBody, StackScreen } from '@/components/templates';
 import { useDraft } from '@/hooks/reports/useDrafts';
 import type { ScreenProps } from '@/navigation/routes';
@@ -36,11 +34,7 @@ export function ReportFormScreen({ navigation, route }: ScreenProps<'ReportForm'
     <StackScreen title="Shift report">
       <ScrollBody onContentSizeChange={keepNotesInView} onLayout={keepNotesInView} ref={body}>
         <SpotTitle detail={describeDuty(draft)} spot={draft.spot} zone={draft.timezone} />
-        {draft.refusal !== null && (
-          <Card>
-            <IconLine icon={CircleAlert} text={`Not filed: ${draft.refusal}`} tone="danger" />
-          </Card>
-        )}
+        <DraftTrouble refusal={draft.refusal} />
         {draft.submitted ? (
           <WaitingReport draft={draft} onDone={navigation.goBack} report={draft.submitted} />
         ) : (

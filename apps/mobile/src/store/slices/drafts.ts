@@ -29,7 +29,7 @@ export type DraftSummary = Omit<Draft, 'values'>;
 
 export const savedDraftsSchema = z.object({ list: z.array(draftSchema) });
 
-const initialState: z.infer<typeof savedDraftsSchema> = { list: [] };
+const initialState: { list: Draft[]; isOnDisk: boolean } = { list: [], isOnDisk: true };
 
 function isSame(a: DraftSummary, b: DraftSummary): boolean {
   return a.accountId === b.accountId && a.spot.id === b.spot.id;
@@ -56,6 +56,9 @@ export const draftsSlice = createSlice({
       refused.submitted = null;
       refused.refusal = payload.reason;
     },
+    draftsWritten(drafts, { payload: isSaved }: PayloadAction<boolean>) {
+      drafts.isOnDisk = isSaved;
+    },
   },
   extraReducers(builder) {
     builder.addCase(accountForgotten, (drafts, { payload }) => {
@@ -64,4 +67,5 @@ export const draftsSlice = createSlice({
   },
 });
 
-export const { draftDiscarded, draftSaved, reportFiled, reportRefused } = draftsSlice.actions;
+export const { draftDiscarded, draftSaved, draftsWritten, reportFiled, reportRefused } =
+  draftsSlice.actions;

@@ -14,17 +14,24 @@ import { DateBlock } from '../DateBlock';
 type Props = {
   spot: SpotSummary;
   status?: Status;
+  isUnderMonthHeading?: boolean;
   /** Lines of text under the spot. */
   children?: ReactNode;
   actions?: ReactNode;
 };
 
 /** A spot in a list. It opens its shift. */
-export function SpotCard({ spot, status, children, actions }: Props): ReactNode {
+export function SpotCard({
+  spot,
+  status,
+  isUnderMonthHeading,
+  children,
+  actions,
+}: Props): ReactNode {
   const navigation = useStackNavigation();
   const { timezone } = useDepartment();
   const date = localDate(spot.start, timezone);
-  const isThisMonth = monthOf(date) === monthOf(useToday());
+  const needsMonth = monthOf(date) !== monthOf(useToday()) && !isUnderMonthHeading;
 
   return (
     <ActionCard
@@ -40,7 +47,7 @@ export function SpotCard({ spot, status, children, actions }: Props): ReactNode 
           </Row>
           <AppText tone="quiet" variant="caption">
             {joinFacts(
-              !isThisMonth && formatDate(date, 'monthAndDay'),
+              needsMonth && formatDate(date, 'monthAndDay'),
               formatHours(spot, timezone),
               spot.station,
             )}

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, space } from '@/assets/theme';
-import { AppText, Column, IconAvatar, Row } from '@/components/atoms';
+import { AppText, Button, Column, IconAvatar, Row } from '@/components/atoms';
 import { ActionCard } from '@/components/molecules';
 import { useColors } from '@/context/ThemeContext';
 import { useMarkRead } from '@/hooks/alerts/useAlerts';
@@ -13,6 +13,9 @@ import type { Alert } from '@rigseat/domain';
 import { HelpAnswers } from './HelpAnswers';
 import { alertLooks } from './looks';
 
+const LONG_BODY = 300;
+const FOLDED_LINES = 5;
+
 type Props = { alert: Alert; age: string };
 
 export function AlertCard({ alert, age }: Props): ReactNode {
@@ -20,6 +23,7 @@ export function AlertCard({ alert, age }: Props): ReactNode {
   const colors = useColors();
   const markRead = useMarkRead();
   const { id, type, title, body, read, help, shiftId, spotId } = alert;
+  const [isFolded, setIsFolded] = useState(body.length > LONG_BODY);
 
   function noteRead(): void {
     if (!read && !markRead.isOffline) markRead.run(id);
@@ -31,11 +35,23 @@ export function AlertCard({ alert, age }: Props): ReactNode {
     else navigation.navigate('Tabs', { screen: type === 'certification' ? 'Settings' : 'Month' });
   }
 
+  const showAll = isFolded && (
+    <Button label="Show all" onPress={() => setIsFolded(false)} variant="text" />
+  );
+  const answers = help && spotId !== null && (
+    <HelpAnswers help={help} onAnswered={noteRead} spotId={spotId} />
+  );
+
   return (
     <ActionCard
       accessibilityLabel={joinFacts(!read && 'Unread', title, body, age)}
       actions={
-        help && spotId !== null && <HelpAnswers help={help} onAnswered={noteRead} spotId={spotId} />
+        (showAll || answers) && (
+          <>
+            {showAll}
+            {answers}
+          </>
+        )
       }
       onPress={open}
     >
@@ -46,7 +62,9 @@ export function AlertCard({ alert, age }: Props): ReactNode {
             <AppText variant="strong">{title}</AppText>
             {!read && <View style={[styles.dot, { backgroundColor: colors.accentMark }]} />}
           </Row>
-          <AppText tone="quiet">{body}</AppText>
+          <AppText numberOfLines={isFolded ? FOLDED_LINES : undefined} tone="quiet">
+            {body}
+          </AppText>
           <AppText tone="quiet" variant="caption">
             {age}
           </AppText>

@@ -17,11 +17,12 @@ const offerNotes = {
 };
 
 function statusOf(
-  { offer, hasReport, clockedInAt }: Assignment,
+  { offer, hasReport, clockedInAt, isHomeShift }: Assignment,
   isPast = false,
 ): Status | undefined {
   if (offer) return { label: offer.state === 'offered' ? 'Offered' : 'Pending', tone: 'warning' };
   if (hasReport) return { label: 'Reported', tone: 'success' };
+  if (isHomeShift && !clockedInAt) return undefined;
   if (isPast) return { label: clockedInAt ? 'No report' : 'No clock-in', tone: 'quiet' };
   return clockedInAt ? { label: 'Clocked in', tone: 'success' } : undefined;
 }
@@ -44,6 +45,7 @@ export function AssignmentCard({ assignment, hasDutyButton, isPast }: Props): Re
       actions={
         hasDutyButton ? <DutyButton assignment={assignment} variant="outlined" /> : readReport
       }
+      isUnderMonthHeading
       spot={assignment}
       status={statusOf(assignment, isPast)}
     >

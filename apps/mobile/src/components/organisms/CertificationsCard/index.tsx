@@ -4,11 +4,15 @@ import { Divider } from 'react-native-paper';
 import { AppText, Card, Pill, type Status } from '@/components/atoms';
 import { ListRow } from '@/components/molecules';
 import { useToday } from '@/hooks/time/useNow';
-import { countOf, daysBetween, formatDate, type MyCertifications } from '@rigseat/domain';
+import {
+  countOf,
+  daysBetween,
+  expiresSoon,
+  formatDate,
+  type MyCertifications,
+} from '@rigseat/domain';
 
 type Certification = MyCertifications['certifications'][number];
-
-const WARNING_DAYS = 60;
 
 function describeExpiry(
   { expiresOn, needsCertification }: Certification,
@@ -25,7 +29,7 @@ function describeExpiry(
   const label = days === 0 ? 'Last day' : `${countOf(days, 'day')} left`;
   return {
     text: `Expires ${date}`,
-    status: days > WARNING_DAYS ? valid : { label, tone: 'warning' },
+    status: expiresSoon(expiresOn, today) ? { label, tone: 'warning' } : valid,
   };
 }
 

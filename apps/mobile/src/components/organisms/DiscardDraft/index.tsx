@@ -3,13 +3,14 @@ import { Keyboard } from 'react-native';
 
 import { AppText, Button, Row } from '@/components/atoms';
 import { ConfirmDialog } from '@/components/molecules';
-import { useStoreDispatch } from '@/store';
+import { useStoreDispatch, useStoreSelector } from '@/store';
 import { type Draft, draftDiscarded } from '@/store/slices/drafts';
 
 type Props = { draft: Draft };
 
 export function DiscardDraft({ draft }: Props): ReactNode {
   const dispatch = useStoreDispatch();
+  const isOnDisk = useStoreSelector((state) => state.drafts.isOnDisk);
   const [isAsking, setIsAsking] = useState(false);
 
   function ask(): void {
@@ -20,7 +21,7 @@ export function DiscardDraft({ draft }: Props): ReactNode {
   return (
     <Row spread wrap>
       <AppText tone="quiet" variant="caption">
-        Draft saved on this phone
+        {isOnDisk ? 'Draft saved on this phone' : 'Draft not saved'}
       </AppText>
       <Button label="Discard" onPress={ask} variant="text" />
       {isAsking && (

@@ -16,7 +16,7 @@ function Answers({ trade, onIntent }: Props): ReactNode {
   const { requiresTradeApproval } = useDepartment();
   const isOffline = useIsOffline();
   const pickUp = {
-    label: trade.returnSpot ? 'Swap' : 'Pick up',
+    label: trade.returnSpot ? 'Accept swap' : 'Pick up',
     disabled: isOffline,
     onPress: () => onIntent({ action: 'pick-up', trade }),
   };

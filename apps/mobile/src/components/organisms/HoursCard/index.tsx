@@ -30,12 +30,18 @@ export function HoursCard(): ReactNode {
         <FillBar color="accentMark" filled={stationHours} total={minimumHours} />
       )}
       <AppText tone="quiet" variant="caption">
-        {joinFacts(
-          'Worked and scheduled',
-          shortfall > 0 && `${describeHours(shortfall)} short`,
-          homeHours > 0 && `plus ${describeHours(homeHours)} from home`,
-        )}
+        {joinFacts('Worked and scheduled', shortfall > 0 && `${describeHours(shortfall)} short`)}
       </AppText>
+      {homeHours > 0 && (
+        <Row accessible spread wrap>
+          <AppText tone="quiet" variant="label">
+            Home Shifts
+          </AppText>
+          <AppText tone="quiet" variant="strong">
+            {describeHours(homeHours)}
+          </AppText>
+        </Row>
+      )}
     </Card>
   );
 }
