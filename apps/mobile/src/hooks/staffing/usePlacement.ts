@@ -5,18 +5,18 @@ import { queryKeys } from '@/data/queryKeys';
 import { assignSpot } from '@/data/services/shifts';
 import { fetchMemberChoices, moveToSpot } from '@/data/services/staffing';
 import { storeShift } from '@/data/shiftCache';
-import type { MemberChoice, MemberChoices, Shift } from '@rigseat/domain';
+import type { MemberChoice, MemberChoices, Shift, SpotSummary } from '@rigseat/domain';
 
 import { useLookup } from '../useLookup';
 import { useWrite, type Write } from '../useWrite';
 
-type Placement = { spotId: string; member: MemberChoice; reason: string };
+type Placement = { spot: SpotSummary; member: MemberChoice; reason: string };
 
-function place(api: Api, { spotId, member, reason }: Placement): Promise<Shift> {
-  const body = { spotId, memberId: member.id, reason, override: member.canOverride };
+function place(api: Api, { spot, member, reason }: Placement): Promise<Shift> {
+  const body = { spotId: spot.id, memberId: member.id, reason, override: member.canOverride };
   return member.fromSpot
     ? moveToSpot(api, { ...body, fromSpotId: member.fromSpot.id })
-    : assignSpot(api, body);
+    : assignSpot(api, { ...body, start: spot.start, end: spot.end });
 }
 
 export function useMemberChoices(spotId: string): UseQueryResult<MemberChoices> {

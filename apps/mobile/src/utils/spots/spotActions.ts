@@ -88,7 +88,8 @@ function onOwnSpot(spot: Spot, { member, department, now }: Viewer): OnOwnSpot[]
 function onAssignee(spot: Spot, { member, department, now }: Viewer): OnAssignee[] {
   if (!member.isOfficer) return [];
 
-  const names: OnAssignee[] = now < spot.end ? ['markOut', 'move', 'release'] : [];
+  // Release is not last, where a double tap would land on its own confirmation.
+  const names: OnAssignee[] = now < spot.end ? ['markOut', 'release', 'move'] : [];
   if (clockInWindow(spot, department.clockInWindowMin).start <= now) names.push('correct');
   return names;
 }

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { radius, size } from '@/assets/theme';
+import { radius, size, space } from '@/assets/theme';
 import { AppText, Column, Icon, Row } from '@/components/atoms';
 
 type Props = {
@@ -12,11 +12,23 @@ type Props = {
   subtitle: string;
   /** Makes the text a button. Its icon follows the title. */
   opens?: { icon: LucideIcon; hint: string; onPress: () => void };
+  /** Drops below the text when it would leave the text less than `textWidth`. */
   trailing?: ReactNode;
+  textWidth?: number;
 };
 
 /** A row whose text and whose trailing button are two targets, so that a screen reader reaches both. */
-export function SplitRow({ leading, title, subtitle, opens, trailing }: Props): ReactNode {
+export function SplitRow({
+  leading,
+  title,
+  subtitle,
+  opens,
+  trailing,
+  textWidth = 80,
+}: Props): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = size.avatar + space.md + textWidth * fontScale;
+
   const text = (
     <Row gap="md" style={styles.text}>
       {leading}
@@ -34,7 +46,7 @@ export function SplitRow({ leading, title, subtitle, opens, trailing }: Props): 
 
   return (
     <Row style={styles.row} wrap>
-      <View style={styles.main}>
+      <View style={[styles.main, { flexBasis }]}>
         {opens ? (
           <TouchableRipple
             accessibilityHint={opens.hint}
@@ -57,7 +69,7 @@ export function SplitRow({ leading, title, subtitle, opens, trailing }: Props): 
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'flex-end' },
-  main: { flexBasis: 132, flexGrow: 1 },
+  main: { flexGrow: 1, flexShrink: 1 },
   target: { borderRadius: radius.field },
   text: { minHeight: size.target },
 });

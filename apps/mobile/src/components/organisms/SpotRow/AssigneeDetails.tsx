@@ -1,10 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/atoms';
 import { IconLine } from '@/components/molecules';
 import { useCurrentMember } from '@/context/DepartmentContext';
-import { useStackNavigation } from '@/navigation/useStackNavigation';
 import type { FilledSpot } from '@/utils/spots/shiftSpots';
 import type { OpenSheet } from '@/utils/spots/spotActions';
 
@@ -17,7 +15,6 @@ type Props = { spot: FilledSpot; onOpen: OpenSheet };
 
 /** What stands under an assignee's name, which depends on who is looking. */
 export function AssigneeDetails({ spot, onOpen }: Props): ReactNode {
-  const navigation = useStackNavigation();
   const { memberId, isOfficer } = useCurrentMember();
   const { offer } = spot;
   const isMine = spot.assigneeId === memberId;
@@ -27,14 +24,6 @@ export function AssigneeDetails({ spot, onOpen }: Props): ReactNode {
     <>
       {spot.flag !== undefined && <IconLine icon={TriangleAlert} text={spot.flag} tone="warning" />}
       {(isMine || isOfficer) && <ClockInStatus spot={spot} />}
-      {spot.hasReport && (
-        <Button
-          accessibilityHint={spot.assigneeName}
-          label="Read report"
-          onPress={() => navigation.navigate('FiledReport', { spot })}
-          variant="outlined"
-        />
-      )}
       {isMine && <OwnActions onOpen={onOpen} spot={spot} />}
       {offer && isInTrade && <OwnTrade offer={offer} onOpen={onOpen} spot={spot} />}
       {offer?.state === 'offered' && !isInTrade && (

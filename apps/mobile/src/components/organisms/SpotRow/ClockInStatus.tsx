@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { IconLine } from '@/components/molecules';
 import { useDepartment } from '@/context/DepartmentContext';
 import { useNow } from '@/hooks/time/useNow';
+import { joinFacts } from '@/utils/joinFacts';
 import { clockInWindow, formatTime, type Spot } from '@rigseat/domain';
 
 type Props = { spot: Spot };
@@ -14,7 +15,10 @@ export function ClockInStatus({ spot }: Props): ReactNode {
   const now = useNow();
 
   if (spot.clockedInAt) {
-    const text = `Clocked in ${formatTime(spot.clockedInAt, timezone)}`;
+    const text = joinFacts(
+      `Clocked in ${formatTime(spot.clockedInAt, timezone)}`,
+      spot.endedAt && `ended ${formatTime(spot.endedAt, timezone)}`,
+    );
     return <IconLine icon={CircleCheck} text={text} tone="success" />;
   }
   if (now < clockInWindow(spot, clockInWindowMin).start) return null;

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/atoms';
-import { useCurrentMember, useDepartment } from '@/context/DepartmentContext';
+import { SwapLine } from '@/components/molecules';
+import { useCurrentMember } from '@/context/DepartmentContext';
 import { useTrade } from '@/hooks/trades/useTradeLookups';
 import type { FilledSpot } from '@/utils/spots/shiftSpots';
 import type { OpenSheet } from '@/utils/spots/spotActions';
-import { describeSpot, type SpotOffer } from '@rigseat/domain';
+import type { SpotOffer } from '@rigseat/domain';
 
 import { TradeButton } from './TradeButton';
 
@@ -21,9 +22,9 @@ function describeStanding({ state }: SpotOffer, isGiver: boolean, takerName: str
 
 /** A live trade of this spot, in which the viewer gives or takes. */
 export function OwnTrade({ spot, offer, onOpen }: Props): ReactNode {
-  const { timezone } = useDepartment();
   const isGiver = spot.assigneeId === useCurrentMember().memberId;
-  const { toName, returnSpot = null } = useTrade(offer.tradeId).data ?? {};
+  const trade = useTrade(offer.tradeId).data;
+  const returnSpot = trade?.returnSpot ?? null;
 
   const button = { trade: { id: offer.tradeId, spot, returnSpot }, onOpen };
   const isOffered = offer.state === 'offered';
@@ -33,9 +34,9 @@ export function OwnTrade({ spot, offer, onOpen }: Props): ReactNode {
   return (
     <>
       <AppText tone="quiet" variant="caption">
-        {describeStanding(offer, isGiver, toName ?? 'someone')}
-        {returnSpot && ` In return for ${describeSpot(returnSpot, timezone)}.`}
+        {describeStanding(offer, isGiver, trade?.toName ?? 'someone')}
       </AppText>
+      {trade && <SwapLine trade={trade} />}
       {isGiver && isOffered && <TradeButton action="cancel" {...button} />}
       {!isGiver && isOffered && knowsTerms && (
         <TradeButton action="pick-up" refusal={offer.refusal} {...button} />

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
-import { Avatar, Button, Column, IconAvatar, Pill } from '@/components/atoms';
+import { Avatar, Button, Column, IconAvatar } from '@/components/atoms';
 import { InlineRefusal, SplitRow } from '@/components/molecules';
 import { useCurrentMember, useDepartment } from '@/context/DepartmentContext';
 import { useSignUp } from '@/hooks/shifts/useSignUp';
@@ -11,17 +11,16 @@ import { joinFacts } from '@/utils/joinFacts';
 import { describeNeeds } from '@/utils/shifts';
 import { isFilled, type ShiftSpot } from '@/utils/spots/shiftSpots';
 import type { OpenSheet } from '@/utils/spots/spotActions';
-import { formatHours, type Shift, type SpotOffer } from '@rigseat/domain';
+import { formatHours, type Shift } from '@rigseat/domain';
 
 import { AssigneeDetails } from './AssigneeDetails';
+import { AssigneeTag } from './AssigneeTag';
+import { HelpAnswer } from './HelpAnswer';
 import { RequestHelpButton } from './RequestHelpButton';
 
-type Props = { shift: Shift; spot: ShiftSpot; onOpen: OpenSheet };
+const NAME_WIDTH = 128;
 
-function nameOffer({ state, isSwap }: SpotOffer): string {
-  if (state === 'pending') return 'Trade pending';
-  return isSwap ? 'Swap offered' : 'Giving away';
-}
+type Props = { shift: Shift; spot: ShiftSpot; onOpen: OpenSheet };
 
 export function SpotRow({ shift, spot, onOpen }: Props): ReactNode {
   const department = useDepartment();
@@ -51,8 +50,9 @@ export function SpotRow({ shift, spot, onOpen }: Props): ReactNode {
           leading={<Avatar name={spot.assigneeName} />}
           opens={menu}
           subtitle={joinFacts(isMine && 'You', spot.label, facts)}
+          textWidth={NAME_WIDTH}
           title={spot.assigneeName}
-          trailing={spot.offer && <Pill label={nameOffer(spot.offer)} tone="warning" />}
+          trailing={<AssigneeTag spot={spot} />}
         />
         {!isMine && <InlineRefusal error={signUp.error} />}
         <AssigneeDetails onOpen={onOpen} spot={spot} />
@@ -80,6 +80,7 @@ export function SpotRow({ shift, spot, onOpen }: Props): ReactNode {
         }
       />
       <InlineRefusal error={signUp.error} />
+      {spot.required && spot.refusal === null && <HelpAnswer spotId={spot.id} />}
       {member.isOfficer && spot.required && <RequestHelpButton onOpen={onOpen} spot={spot} />}
     </Column>
   );

@@ -1,8 +1,9 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 
-import { EmptyState, SpotHeading, TextField } from '@/components/molecules';
+import { EmptyState, FormField, SpotHeading } from '@/components/molecules';
 import { ListSheet } from '@/components/templates';
 import type { ScreenQuery } from '@/data/queryClient';
 import { searchByName } from '@/utils/searchByName';
@@ -24,7 +25,8 @@ export function PeopleSheet<Person extends { id: string; displayName: string }>(
   people = [],
   ...sheet
 }: Props<Person>): ReactNode {
-  const [search, setSearch] = useState('');
+  const { control } = useForm({ defaultValues: { search: '' } });
+  const search = useWatch({ control, name: 'search' });
 
   return (
     <ListSheet
@@ -42,11 +44,12 @@ export function PeopleSheet<Person extends { id: string; displayName: string }>(
       header={
         <>
           <SpotHeading spot={spot} />
-          <TextField
+          <FormField
             autoCorrect={false}
+            control={control}
             dense
             label="Search by name"
-            onChangeText={setSearch}
+            name="search"
             returnKeyType="search"
           />
         </>

@@ -24,14 +24,22 @@ export function GiveAwaySheet({ spot, asksForHours, onOpen, onClose }: Props): R
   const hours = usePartHours(spot);
   const offer = useOfferSpot();
 
-  const footer = (
-    <>
-      <WriteButton
-        disabled={hours.fault !== null}
-        label={asksForHours ? `Offer ${hours.length} to everyone` : 'Offer to everyone'}
-        onPress={() => offer.run({ spotId: spot.id, ...hours.part }, onClose)}
-        write={offer}
-      />
+  return (
+    <BottomSheet
+      footer={
+        <WriteButton
+          disabled={hours.fault !== null}
+          label={asksForHours ? `Offer ${hours.length} to everyone` : 'Offer to everyone'}
+          onPress={() => offer.run({ spotId: spot.id, ...hours.part }, onClose)}
+          write={offer}
+        />
+      }
+      onClose={onClose}
+      title={asksForHours ? 'Give away some hours' : 'Give this shift away'}
+    >
+      <SpotHeading spot={spot} />
+      {asksForHours && <PartHoursField hours={hours} />}
+      <StillYoursNote />
       <Row wrap>
         {otherWays.map(({ name, label }) => (
           <Button
@@ -44,18 +52,6 @@ export function GiveAwaySheet({ spot, asksForHours, onOpen, onClose }: Props): R
           />
         ))}
       </Row>
-    </>
-  );
-
-  return (
-    <BottomSheet
-      footer={footer}
-      onClose={onClose}
-      title={asksForHours ? 'Give away some hours' : 'Give this shift away'}
-    >
-      <SpotHeading spot={spot} />
-      {asksForHours && <PartHoursField hours={hours} />}
-      <StillYoursNote />
     </BottomSheet>
   );
 }

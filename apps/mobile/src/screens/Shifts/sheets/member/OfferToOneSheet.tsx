@@ -20,7 +20,7 @@ export function OfferToOneSheet({ spot, partner, onBack, onDone }: Props): React
         <WriteButton label="Send offer" onPress={() => offer.run(body, onDone)} write={offer} />
       }
       onClose={onBack}
-      title={`Offer to ${partner.displayName}`}
+      title="Offer to one person"
     >
       <SpotHeading spot={spot} />
       <StillYoursNote takerName={partner.displayName} />

@@ -64,7 +64,7 @@ export function SwapSheet({ spot, partner, onBack, onDone }: Props): ReactNode {
           title={joinFacts(formatDay(theirs.start, timezone), theirs.shiftName)}
         />
       )}
-      title={`Swap with ${partner.displayName}`}
+      title="Offer a swap"
     />
   );
 }

@@ -41,7 +41,7 @@ export function CallListLine({ entry, onMove }: Props): ReactNode {
       );
     case 'recipient':
       return (
-        <CallRow person={entry} subtitle={`${entry.recentHours} h in 30 days`}>
+        <CallRow person={entry} subtitle={`${Math.round(entry.recentHours)} h in 30 days`}>
           {entry.saidCant && <Pill label="Can't" tone="warning" />}
           {entry.isAway && !entry.saidCant && <Pill label="Away" tone="quiet" />}
         </CallRow>

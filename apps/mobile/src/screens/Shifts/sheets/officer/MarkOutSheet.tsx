@@ -32,9 +32,7 @@ export function MarkOutSheet({ spot, onOpen, onClose }: SheetProps<FilledSpot>):
       write={markOut}
     >
       <SpotHeading spot={spot} />
-      <AppText tone="quiet">
-        {describeOpening(spot, now)} They won’t be asked to work these hours.
-      </AppText>
+      <AppText tone="quiet">{describeOpening(spot, now)} They won't be asked to fill it.</AppText>
     </ReasonSheet>
   );
 }

@@ -20,10 +20,10 @@ export function MoveMemberSheet({ person, ...step }: Props): ReactNode {
 
   const refusal = member?.refusal ?? scheduleChanged();
   return (
-    <BottomSheet onClose={step.onBack} title={`Move ${person.displayName}?`}>
+    <BottomSheet onClose={step.onBack} title="Move this member?">
       <SpotHeading spot={step.spot} />
       {query.data ? (
-        <IconLine icon={Lock} text={refusal.message} tone="danger" />
+        <IconLine icon={Lock} text={`${person.displayName}: ${refusal.message}`} tone="danger" />
       ) : (
         <QueryFallback query={query} skeletonHeights={[120, 44]} />
       )}

@@ -16,20 +16,19 @@ type Props = StepProps & { member: MemberChoice };
 export function PlacementSheet({ spot, member, onBack, onDone }: Props): ReactNode {
   const place = usePlaceMember();
   const verb = member.fromSpot ? 'Move' : 'Assign';
+  const leaves = member.fromSpot ? `, and leaves ${describePost(member.fromSpot)} open` : '';
 
   return (
     <ReasonSheet
       confirmLabel={member.canOverride ? `Override and ${verb.toLowerCase()}` : verb}
       needsReason={member.canOverride}
       onClose={onBack}
-      onConfirm={(reason) => place.run({ spotId: spot.id, member, reason }, onDone)}
-      title={`${verb} ${member.displayName}?`}
+      onConfirm={(reason) => place.run({ spot, member, reason }, onDone)}
+      title={`${verb} this member?`}
       write={place}
     >
       <SpotHeading spot={spot} />
-      {member.fromSpot && (
-        <AppText tone="quiet">{`This leaves ${describePost(member.fromSpot)} open.`}</AppText>
-      )}
+      <AppText tone="quiet">{`${member.displayName} takes this spot${leaves}.`}</AppText>
       {member.refusal && (
         <IconLine icon={TriangleAlert} text={member.refusal.message} tone="warning" />
       )}
