@@ -2,7 +2,9 @@
 // at noon on June 1, 2027. Times are written as the department's wall clock: '2027-06-12 07:00'.
 import axios from 'axios';
 
-const control = axios.create({ baseURL: process.env.TEST_CONTROL_URL });
+// A kept connection can time out unnoticed while Jest is busy loading the next file.
+const headers = { Connection: 'close' };
+const control = axios.create({ baseURL: process.env.TEST_CONTROL_URL, headers });
 let world;
 
 async function command(name, ...args) {
@@ -27,7 +29,11 @@ export const server = {
 function withCalls(member) {
   const api = axios.create({
     baseURL: world.url,
-    headers: { Authorization: `Bearer ${member.token}`, 'X-Department-Id': member.departmentId },
+    headers: {
+      ...headers,
+      Authorization: `Bearer ${member.token}`,
+      'X-Department-Id': member.departmentId,
+    },
   });
   const call = (method) => async (url, data) => (await api.request({ method, url, data })).data;
 

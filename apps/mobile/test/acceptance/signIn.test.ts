@@ -5,9 +5,11 @@ import { aDepartment, server } from '../server';
 import { fillIn, signIn, tap } from '../steps';
 
 async function lastMailedCode() {
-  await server.runJobs();
   const mails = await server.mails();
-  return mails.at(-1).text.match(/\b\d{6}\b/)[0];
+  return mails
+    .at(-1)
+    .paragraphs.join(' ')
+    .match(/\b\d{6}\b/)[0];
 }
 
 async function officerAtCodeStep() {

@@ -18,7 +18,8 @@ export async function createNetwork(serverUrl) {
     if (!reachesServer) return response.destroy();
     if (callsToFail.delete(call)) return response.writeHead(502).end();
 
-    const { method, headers } = request;
+    const { method } = request;
+    const headers = { ...request.headers, connection: 'close' };
     const onward = forward(serverUrl + request.url, { method, headers, agent: false }, (answer) => {
       answersToLose.get(call)?.();
       if (answersToLose.delete(call)) return response.destroy();

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { monthOf } from '@rigseat/domain';
 
@@ -14,16 +14,25 @@ export type ChosenDay = {
 };
 
 /** The day whose shifts Month lists. Until the member picks one, it follows today. */
-export function useChosenDay(): ChosenDay {
+export function useChosenDay(onDayTapped: () => void): ChosenDay {
   const today = useToday();
   const [picked, setPicked] = useState<string | null>(null);
   const date = picked ?? today;
+
+  const chooseDate = useCallback(
+    (tapped: string) => {
+      // A tap that lands as the page turns must not turn it back.
+      setPicked((last) => (monthOf(last ?? today) === monthOf(tapped) ? tapped : last));
+      onDayTapped();
+    },
+    [onDayTapped, today],
+  );
 
   return {
     today,
     date,
     month: monthOf(date),
-    chooseDate: setPicked,
+    chooseDate,
     chooseMonth: (month) => setPicked(month === monthOf(today) ? null : `${month}-01`),
   };
 }

@@ -1,8 +1,9 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { useApi } from '@/context/ApiContext';
 import { useCurrentMember } from '@/context/DepartmentContext';
+import type { Api } from '@/data/client';
 import { queryKeys } from '@/data/queryKeys';
 import { fetchMonth } from '@/data/services/shifts';
 import { type DaySummaries, summarizeDays } from '@/utils/month/daySummary';
@@ -11,34 +12,36 @@ import type { MonthSchedule } from '@rigseat/domain';
 
 import type { StationFilter } from './useStationFilter';
 
-export type MonthFilter = ShiftFilter & Pick<StationFilter, 'fetchedStation'>;
+export type MonthFilter = ShiftFilter & Pick<StationFilter, 'fetchedStation' | 'isHeavy'>;
 
-export function useMonth<Data = MonthSchedule>(
-  month: string,
-  { fetchedStation }: MonthFilter,
-  select?: (schedule: MonthSchedule) => Data,
-): UseQueryResult<Data> {
-  const api = useApi();
+function monthQuery(api: Api, month: string, { fetchedStation }: MonthFilter) {
   const station = fetchedStation ?? null;
 
-  return useQuery({
+  return queryOptions({
     queryKey: queryKeys.month(month, station),
     queryFn: () => fetchMonth(api, month, station),
     enabled: fetchedStation !== undefined,
-    select,
   });
 }
 
-/** What the grid draws. A day's summary keeps its identity until that day looks different. */
-export function useDaySummaries(month: string, filter: MonthFilter): DaySummaries | undefined {
-  const { memberId } = useCurrentMember();
-  const { station, onlyTakeable } = filter;
+export function useMonth(month: string, filter: MonthFilter): UseQueryResult<MonthSchedule> {
+  return useQuery(monthQuery(useApi(), month, filter));
+}
 
-  const summarize = useCallback(
+/**
+ * What a grid draws. A day's summary keeps its identity until that day looks different.
+ * The grids on either side of the screen fetch their months ahead, unless those are heavy.
+ */
+export function useDaySummaries(month: string, filter: MonthFilter): DaySummaries | undefined {
+  const query = monthQuery(useApi(), month, filter);
+  const { memberId } = useCurrentMember();
+  const { station, onlyTakeable, isHeavy } = filter;
+
+  const select = useCallback(
     ({ shifts }: MonthSchedule) =>
       summarizeDays(filterShifts(shifts, { station, onlyTakeable }), memberId),
     [memberId, onlyTakeable, station],
   );
 
-  return useMonth(month, filter, summarize).data;
+  return useQuery({ ...query, select, enabled: !isHeavy && query.enabled }).data;
 }

@@ -18,6 +18,8 @@ export type StationFilter = {
    * are fetched together, so that switching between them is instant and works offline.
    */
   fetchedStation: string | null | undefined;
+  /** All of many stations run to megabytes a month. */
+  isHeavy: boolean;
   choose: (station: string | null) => void;
 };
 
@@ -45,6 +47,7 @@ export function useStationFilter(): StationFilter {
     stations,
     station,
     fetchedStation: data || isFetched ? fetchedStation : undefined,
+    isHeavy: hasMany && station === null,
     choose(chosen) {
       dispatch(stationChosen({ departmentId, station: chosen }));
       // The phone saves a month as last fetched, which must be for this station.

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
-import { space } from '@/assets/theme';
 import { Row } from '@/components/atoms';
 import { FilterChip, ShiftCard } from '@/components/molecules';
 import {
@@ -17,9 +16,10 @@ import { useCurrentMember } from '@/context/DepartmentContext';
 import { useChosenDay } from '@/hooks/month/useChosenDay';
 import { useMonth } from '@/hooks/month/useMonth';
 import { useStationFilter } from '@/hooks/month/useStationFilter';
+import { useRevealFirstRow } from '@/hooks/useRevealFirstRow';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
-import { filterShifts } from '@/utils/month/shiftFilter';
-import { formatDate } from '@rigseat/domain';
+import { filterShifts, shiftsOn } from '@/utils/month/shiftFilter';
+import { formatDate, type Shift } from '@rigseat/domain';
 
 /** "September 2027" and the arrows need this much to share a line. */
 const FULL_TITLE_WIDTH = 360;
@@ -28,14 +28,15 @@ export function MonthScreen(): ReactNode {
   const navigation = useStackNavigation();
   const { width, fontScale } = useWindowDimensions();
   const { isOfficer } = useCurrentMember();
-  const day = useChosenDay();
+  const { listRef, reveal } = useRevealFirstRow<Shift>();
+  const day = useChosenDay(reveal);
   const stationFilter = useStationFilter();
   const [onlyTakeable, setOnlyTakeable] = useState(false);
   const filter = { ...stationFilter, onlyTakeable };
   const query = useMonth(day.month, filter);
 
   const shifts = query.data?.shifts ?? [];
-  const shiftsOfDay = shifts.filter((shift) => shift.date === day.date);
+  const shiftsOfDay = shiftsOn(day.date, shifts, filter.stations);
   const showsStation = filter.station === null && filter.stations.length > 1;
   const titleStyle = width / fontScale < FULL_TITLE_WIDTH ? 'shortMonthAndYear' : 'monthAndYear';
 
@@ -45,14 +46,14 @@ export function MonthScreen(): ReactNode {
       query={query}
       title={formatDate(day.month, titleStyle)}
     >
-      <Row style={styles.filters} wrap>
-        <StationPicker filter={stationFilter} />
-        <FilterChip isOn={onlyTakeable} label="Spots I can take" onChange={setOnlyTakeable} />
-      </Row>
       <QueryList
         empty={<EmptyDay date={day.date} filter={filter} shifts={shifts} />}
         header={
           <>
+            <Row wrap>
+              <StationPicker filter={stationFilter} />
+              <FilterChip isOn={onlyTakeable} label="Spots I can take" onChange={setOnlyTakeable} />
+            </Row>
             <CountdownStrip />
             {isOfficer && <GapsLink />}
             <MonthCalendar day={day} filter={filter} />
@@ -62,6 +63,7 @@ export function MonthScreen(): ReactNode {
         items={filterShifts(shiftsOfDay, filter)}
         keyOf={(shift) => shift.id}
         query={query}
+        ref={listRef}
         renderItem={(shift) => (
           <ShiftCard
             onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
@@ -73,7 +75,3 @@ export function MonthScreen(): ReactNode {
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: { paddingHorizontal: space.edge, paddingBottom: space.xs },
-});

@@ -1,4 +1,4 @@
-import type { Shift } from '@rigseat/domain';
+import { type Shift, timeBetween } from '@rigseat/domain';
 
 export type ShiftFilter = { station: string | null; onlyTakeable: boolean };
 
@@ -13,4 +13,12 @@ export function filterShifts(shifts: Shift[], { station, onlyTakeable }: ShiftFi
   return shifts
     .filter((shift) => station === null || shift.station === station)
     .filter((shift) => !onlyTakeable || hasTakeableSpot(shift));
+}
+
+/** A day's shifts by their start, and then in the order of the station list. */
+export function shiftsOn(date: string, shifts: Shift[], stations: string[]): Shift[] {
+  const placeOf = (shift: Shift) => stations.indexOf(shift.station);
+  return shifts
+    .filter((shift) => shift.date === date)
+    .sort((a, b) => timeBetween(b.start, a.start) || placeOf(a) - placeOf(b));
 }

@@ -19,7 +19,7 @@ export function SuccessMessages(): ReactNode {
       floating
       position="top"
       statusBarHeight={insets.top}
-      style={{ backgroundColor: colors.success }}
+      style={{ justifyContent: 'center', backgroundColor: colors.success }}
       titleStyle={[textStyles.strong, { color: colors.page }]}
     />
   );

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/assets/theme';
@@ -27,6 +27,7 @@ type Props<Item> = {
   header?: ReactNode;
   empty: ReactElement;
   skeletonHeights?: number[];
+  ref?: Ref<FlashListRef<Item>>;
 };
 
 /** A list drawn from one query, with its skeleton, empty state, error and pull to refresh. */
@@ -39,6 +40,7 @@ export function QueryList<Item>({
   header,
   empty,
   skeletonHeights,
+  ref,
 }: Props<Item>): ReactNode {
   const refreshControl = usePullToRefresh(query.refetch);
   const headings = headingOf ? items.map(headingOf) : [];
@@ -82,6 +84,7 @@ export function QueryList<Item>({
       // Otherwise a row that arrives at the top would be hidden above the fold.
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadMore}
+      ref={ref}
       refreshControl={refreshControl}
       renderItem={renderRow}
     />
