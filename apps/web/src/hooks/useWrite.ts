@@ -27,5 +27,9 @@ export function useWrite<Input = void, Answer = unknown>({
       if (refreshes) await queryClient.invalidateQueries();
       if (success) announceSuccess(typeof success === 'string' ? success : success(answer, input));
     },
+    onError() {
+      // A refusal often means that the page is behind, and a lost answer may hide a success.
+      if (refreshes) void queryClient.invalidateQueries();
+    },
   });
 }

@@ -11,7 +11,8 @@ export function SignedInOnly(): ReactNode {
   const { pathname, search } = useLocation();
   const me = useMe();
   if (me.data === undefined) return <OpeningView query={me} />;
-  if (me.data === null) return <Navigate replace state={pathname + search} to="/sign-in" />;
+  if (me.data === null)
+    return <Navigate replace state={{ returnTo: pathname + search }} to="/sign-in" />;
 
   const membership = chosenMembership(me.data);
   if (!membership) return <UseThePhonePage email={me.data.email} />;

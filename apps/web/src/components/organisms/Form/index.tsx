@@ -18,6 +18,10 @@ export type FormProps<Values extends FieldValues, Body, Answer> = {
   children: ReactNode;
 };
 
+function reveal(element: HTMLElement | null): void {
+  element?.scrollIntoView({ block: 'center' });
+}
+
 /** Sends valid values. A refusal shows under the field that it names, or else above `actions`. */
 export function Form<Values extends FieldValues, Body, Answer>({
   form,
@@ -63,7 +67,11 @@ export function Form<Values extends FieldValues, Body, Answer>({
       <form noValidate onSubmit={submit}>
         <Stack>
           {children}
-          <InlineRefusal error={errors.root?.server} />
+          {errors.root?.server && (
+            <div ref={reveal}>
+              <InlineRefusal error={errors.root.server} />
+            </div>
+          )}
           {actions}
         </Stack>
       </form>

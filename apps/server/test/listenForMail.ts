@@ -1,0 +1,20 @@
+import { simpleParser } from 'mailparser';
+import { once } from 'node:events';
+import { SMTPServer } from 'smtp-server';
+
+/** A real mail server on this machine, with the mails that it has taken. */
+export async function listenForMail() {
+  const mails = [];
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    async onData(stream, _session, accept) {
+      mails.push(await simpleParser(stream));
+      accept();
+    },
+  });
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  const close = () => new Promise((resolve) => smtp.close(resolve));
+  return { url: `smtp://127.0.0.1:${smtp.server.address().port}`, mails, close };
+}
