@@ -240,9 +240,24 @@ describe('drafts', () => {
     await waitFor(() => expect([...phone.storage.rows.values()].join()).not.toContain('Brush'));
   });
 
+  test('a waiting report can be reopened and discarded', async () => {
+    const { phone } = await aReportDue();
+    await submitOffline(phone);
+    await openTab('My shifts, 1 waiting');
+    await tap('Waiting to send');
+
+    await tap('Edit report');
+    await tap('Discard');
+    await tap('Yes, discard');
+
+    expect(await screen.findByLabelText('My shifts')).toBeOnTheScreen();
+  });
+
   test('the member is told when the phone cannot save a draft', async () => {
     const { phone } = await aReportDue();
-    phone.storage.setItem = () => Promise.reject(new Error('The disk is full'));
+    phone.storage.setItem = async (key) => {
+      if (key === 'persist:drafts') throw new Error('The disk is full');
+    };
 
     await typeReport();
 

@@ -12,6 +12,7 @@ import { useNow } from '../time/useNow';
 type ReportForm = {
   control: Control<Draft['values'], unknown, ReportBody>;
   suggestedEnd: Instant;
+  hasFaults: boolean;
   submit: () => void;
 };
 
@@ -19,7 +20,7 @@ type ReportForm = {
 export function useReportForm(draft: Draft): ReportForm {
   const dispatch = useStoreDispatch();
   const now = useNow();
-  const { control, getValues, handleSubmit, subscribe } = useForm({
+  const { control, formState, getValues, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(reportFormSchema(draft, now)),
     defaultValues: draft.values,
   });
@@ -32,5 +33,6 @@ export function useReportForm(draft: Draft): ReportForm {
     dispatch(draftSaved({ ...draft, values, submitted: report, refusal: null }));
   });
 
-  return { control, suggestedEnd: suggestEndTime(draft, now), submit };
+  const hasFaults = Object.keys(formState.errors).length > 0;
+  return { control, suggestedEnd: suggestEndTime(draft, now), hasFaults, submit };
 }

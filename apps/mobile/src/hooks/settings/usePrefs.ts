@@ -6,17 +6,18 @@ import { queryKeys } from '@/data/queryKeys';
 import { fetchPrefs, savePrefs } from '@/data/services/settings';
 import type { Prefs } from '@rigseat/domain';
 
-export function usePrefs(): UseQueryResult<Prefs> {
-  const api = useApi();
-  return useQuery({ queryKey: queryKeys.prefs, queryFn: () => fetchPrefs(api) });
-}
-
-type PrefsEditor = { prefs: Prefs; change: (changes: Partial<Prefs>) => void; error: Error | null };
+type PrefsEditor = {
+  query: UseQueryResult<Prefs>;
+  prefs: Prefs | undefined;
+  save: (prefs: Prefs) => void;
+  error: Error | null;
+};
 
 /** A switch moves at once, and moves back if the save fails. */
-export function usePrefsEditor(saved: Prefs): PrefsEditor {
+export function usePrefs(): PrefsEditor {
   const api = useApi();
   const queryClient = useQueryClient();
+  const query = useQuery({ queryKey: queryKeys.prefs, queryFn: () => fetchPrefs(api) });
   const [unsaved, setUnsaved] = useState<Prefs | null>(null);
   const { mutate, error } = useMutation({
     // Saves in one scope go in turn, so that quick taps cannot overtake each other.
@@ -24,13 +25,12 @@ export function usePrefsEditor(saved: Prefs): PrefsEditor {
     mutationFn: (prefs: Prefs) => savePrefs(api, prefs),
     onSuccess: (prefs) => queryClient.setQueryData(queryKeys.prefs, prefs),
   });
-  const prefs = unsaved ?? saved;
 
-  function change(changes: Partial<Prefs>): void {
-    const changed = { ...prefs, ...changes };
-    setUnsaved(changed);
-    mutate(changed, { onSettled: () => setUnsaved(null) });
+  function save(prefs: Prefs): void {
+    setUnsaved(prefs);
+    // This runs for the latest save only.
+    mutate(prefs, { onSettled: () => setUnsaved(null) });
   }
 
-  return { prefs, change, error };
+  return { query, prefs: unsaved ?? query.data, save, error };
 }

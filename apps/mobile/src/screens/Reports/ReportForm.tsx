@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
@@ -16,12 +17,13 @@ function describeDuty({ spot, clockedInAt, timezone }: Draft): string {
 
 export function ReportFormScreen({ navigation, route }: ScreenProps<'ReportForm'>): ReactNode {
   const { draft, stage } = useDraft(route.params.spot, route.params.clockedInAt);
+  const isFocused = useIsFocused();
   const body = useRef<ScrollView>(null);
   const [isTypingNotes, setIsTypingNotes] = useState(false);
 
   useEffect(() => {
-    if (stage === 'gone') navigation.goBack();
-  }, [navigation, stage]);
+    if (stage === 'gone' && isFocused) navigation.goBack();
+  }, [isFocused, navigation, stage]);
 
   // The notes and Submit come last, so this keeps both above the keyboard as the notes grow.
   function keepNotesInView(): void {

@@ -31,7 +31,7 @@ export function SettingsScreen(): ReactNode {
   const navigation = useStackNavigation();
   const dispatch = useStoreDispatch();
   const themeName = useThemeName();
-  const prefs = usePrefs();
+  const prefs = usePrefs().query;
   const certifications = useCertifications();
   const refreshControl = usePullToRefresh(() =>
     Promise.all([prefs.refetch(), certifications.refetch()]),
@@ -43,11 +43,7 @@ export function SettingsScreen(): ReactNode {
         <MemberCard />
 
         <SectionHeading title="Alerts" />
-        {prefs.data ? (
-          <AlertPrefsCard saved={prefs.data} />
-        ) : (
-          <QueryFallback query={prefs} skeletonHeights={[260]} />
-        )}
+        <AlertPrefsCard />
 
         <SectionHeading title="Certifications" />
         {certifications.data ? (

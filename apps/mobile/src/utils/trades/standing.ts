@@ -31,8 +31,8 @@ function noteForGiver(trade: Trade): string {
 function noteForPicker(trade: Trade): string {
   const { state, fromName } = trade;
   if (state === 'offered') return `${fromName} offered this to you.`;
-  if (state === 'pending') return `From ${fromName}. Yours once an officer approves.`;
-  if (state === 'completed') return `You took this shift from ${fromName}.`;
+  if (state === 'pending') return `${fromName} keeps it until an officer approves.`;
+  if (state === 'completed') return `${fromName} gave you this shift.`;
   return describeEnd(trade, false);
 }
 

@@ -23,17 +23,18 @@ export function PickerField({ label, mode, value, onChange, hasError }: Props): 
   const { DatePicker } = useServices();
   const colors = useColors();
   const themeName = useThemeName();
-  const [isPicking, setIsPicking] = useState(false);
+  // Held while the picker is open, because on Android a new value would reset what is being picked.
+  const [openedOn, setOpenedOn] = useState<string | null>(null);
   const shown = mode === 'date' ? formatDate(value, 'short') : value;
 
   function open(): void {
     Keyboard.dismiss();
-    setIsPicking(true);
+    setOpenedOn(value);
   }
 
   function confirm(picked: string): void {
     // Android shows its dialog again if it is drawn as visible once more.
-    setIsPicking(false);
+    setOpenedOn(null);
     onChange(picked);
   }
 
@@ -54,11 +55,11 @@ export function PickerField({ label, mode, value, onChange, hasError }: Props): 
       </TouchableRipple>
       <DatePicker
         isDark={themeName === 'dark'}
-        isVisible={isPicking}
+        isVisible={openedOn !== null}
         mode={mode}
-        onCancel={() => setIsPicking(false)}
+        onCancel={() => setOpenedOn(null)}
         onConfirm={confirm}
-        value={value}
+        value={openedOn ?? value}
       />
     </Column>
   );

@@ -6,7 +6,7 @@ import { AppText, Row, Toggle } from '@/components/atoms';
 import { useIsOffline } from '@/hooks/connection/useIsOffline';
 import type { Prefs } from '@rigseat/domain';
 
-type Props = { prefs: Prefs; isPushOff: boolean; onChange: (changes: Partial<Prefs>) => void };
+type Props = { prefs: Prefs; isPushOff: boolean; onChange: (prefs: Prefs) => void };
 
 const kinds = [
   { label: 'Shift reminders', push: 'reminderPush', email: 'reminderEmail' },
@@ -36,7 +36,7 @@ export function ChannelTable({ prefs, isPushOff, onChange }: Props): ReactNode {
             <Toggle
               disabled={isOffline || isPushOff}
               label={`${label} by push`}
-              onChange={(isOn) => onChange({ [push]: isOn })}
+              onChange={(isOn) => onChange({ ...prefs, [push]: isOn })}
               value={prefs[push] && !isPushOff}
             />
           </View>
@@ -44,7 +44,7 @@ export function ChannelTable({ prefs, isPushOff, onChange }: Props): ReactNode {
             <Toggle
               disabled={isOffline}
               label={`${label} by e-mail`}
-              onChange={(isOn) => onChange({ [email]: isOn })}
+              onChange={(isOn) => onChange({ ...prefs, [email]: isOn })}
               value={prefs[email]}
             />
           </View>

@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { AppText, Card } from '@/components/atoms';
-import { InlineRefusal, SegmentedControl } from '@/components/molecules';
+import { InlineRefusal, QueryFallback, SegmentedControl } from '@/components/molecules';
 import { useIsOffline } from '@/hooks/connection/useIsOffline';
 import { useNotificationPermission } from '@/hooks/notifications/useNotificationPermission';
-import { usePrefsEditor } from '@/hooks/settings/usePrefs';
-import { countOf, type Prefs, prefsSchema } from '@rigseat/domain';
+import { usePrefs } from '@/hooks/settings/usePrefs';
+import { countOf, prefsSchema } from '@rigseat/domain';
 
 import { ChannelTable } from './ChannelTable';
 import { PushOffNotice } from './PushOffNotice';
-
-type Props = { saved: Prefs };
 
 const LEAD_TIME = 'Remind me before a shift';
 
@@ -19,25 +17,26 @@ const leadTimes = [...prefsSchema.shape.leadHours.values].map((hours) => ({
   label: countOf(hours, 'hour'),
 }));
 
-export function AlertPrefsCard({ saved }: Props): ReactNode {
+export function AlertPrefsCard(): ReactNode {
   const isOffline = useIsOffline();
-  const { prefs, change, error } = usePrefsEditor(saved);
+  const { query, prefs, save, error } = usePrefs();
   const { permission, ask, openSystemSettings } = useNotificationPermission();
   const isPushOff = permission === 'refused' || permission === 'notAsked';
+  if (!prefs) return <QueryFallback query={query} skeletonHeights={[260]} />;
 
   return (
     <Card gap="sm">
       {isPushOff && (
         <PushOffNotice onTurnOn={permission === 'refused' ? openSystemSettings : ask} />
       )}
-      <ChannelTable isPushOff={isPushOff} onChange={change} prefs={prefs} />
+      <ChannelTable isPushOff={isPushOff} onChange={save} prefs={prefs} />
       <AppText tone="quiet" variant="caption">
         {LEAD_TIME}
       </AppText>
       <SegmentedControl
         disabled={isOffline}
         label={LEAD_TIME}
-        onChange={(leadHours) => change({ leadHours })}
+        onChange={(leadHours) => save({ ...prefs, leadHours })}
         options={leadTimes}
         value={prefs.leadHours}
       />

@@ -13,7 +13,7 @@ function describeOutcome(
   zone: string,
 ): string {
   const taken = `${toName} takes ${describeSpot(spot, zone)}`;
-  if (!returnSpot) return `${taken}, from ${fromName}.`;
+  if (!returnSpot) return `${taken}.\n\n${fromName} is then off that shift.`;
   return `${taken}.\n\n${fromName} takes ${describeSpot(returnSpot, zone)}.`;
 }
 

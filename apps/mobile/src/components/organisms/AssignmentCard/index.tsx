@@ -49,7 +49,14 @@ export function AssignmentCard({ assignment, hasDutyButton, isPast }: Props): Re
       spot={assignment}
       status={statusOf(assignment, isPast)}
     >
-      {flag !== null && !isPast && <IconLine icon={TriangleAlert} text={flag} tone="warning" />}
+      {flag !== null && !isPast && (
+        <>
+          <IconLine icon={TriangleAlert} text={flag} tone="warning" />
+          <AppText tone="quiet" variant="caption">
+            You are still on this spot. The officers have been told.
+          </AppText>
+        </>
+      )}
       {offer && (
         <AppText tone="quiet" variant="caption">
           {offerNotes[offer.state]}

@@ -39,17 +39,17 @@ export function DeclineSheet({ trade, onClose }: Props): ReactNode {
         onClose={() => discard.askBefore(onClose)}
         title="Decline this trade?"
       >
-        <SpotTitle
-          detail={`${trade.fromName} keeps the shift, and it goes back on offer.`}
-          spot={trade.spot}
-          zone={timezone}
-        />
         <FormField
           control={control}
           hint={`${trade.toName} and ${trade.fromName} will read this.`}
           label="Reason"
           multiline
           name="reason"
+        />
+        <SpotTitle
+          detail={`${trade.fromName} keeps the shift, and it goes back on offer.`}
+          spot={trade.spot}
+          zone={timezone}
         />
       </BottomSheet>
       {discard.dialog}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 
-import { Button, Card } from '@/components/atoms';
+import { Button, Card, FieldError } from '@/components/atoms';
 import { DateTimeField, FormField, SwitchRow } from '@/components/molecules';
 import { useReportForm } from '@/hooks/reports/useReportForm';
 import type { Draft } from '@/store/slices/drafts';
@@ -15,7 +15,7 @@ function describeLength(notes: string): string {
 }
 
 export function ReportFields({ draft, onNotesFocus }: Props): ReactNode {
-  const { control, suggestedEnd, submit } = useReportForm(draft);
+  const { control, suggestedEnd, hasFaults, submit } = useReportForm(draft);
 
   return (
     <Card gap="lg">
@@ -62,6 +62,7 @@ export function ReportFields({ draft, onNotesFocus }: Props): ReactNode {
         onFocus={() => onNotesFocus(true)}
         placeholder="Optional"
       />
+      {hasFaults && <FieldError message="Check what is marked above." />}
       <Button label="Submit" onPress={submit} />
     </Card>
   );

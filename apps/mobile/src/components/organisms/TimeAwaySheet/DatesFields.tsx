@@ -8,8 +8,8 @@ import type { TimeAwayBody } from '@rigseat/domain';
 type Props = { control: Control<TimeAwayBody> };
 
 export function DatesFields({ control }: Props): ReactNode {
-  const { field: firstDay } = useController({ control, name: 'firstDay' });
-  const { field: lastDay, fieldState } = useController({ control, name: 'lastDay' });
+  const { field: firstDay, fieldState: first } = useController({ control, name: 'firstDay' });
+  const { field: lastDay, fieldState: last } = useController({ control, name: 'lastDay' });
 
   function moveFirstDay(date: string): void {
     firstDay.onChange(date);
@@ -19,16 +19,22 @@ export function DatesFields({ control }: Props): ReactNode {
   return (
     <Column gap="xs">
       <Row wrap>
-        <PickerField label="First day" mode="date" onChange={moveFirstDay} value={firstDay.value} />
         <PickerField
-          hasError={fieldState.invalid}
+          hasError={first.invalid}
+          label="First day"
+          mode="date"
+          onChange={moveFirstDay}
+          value={firstDay.value}
+        />
+        <PickerField
+          hasError={last.invalid}
           label="Last day"
           mode="date"
           onChange={lastDay.onChange}
           value={lastDay.value}
         />
       </Row>
-      <FieldError message={fieldState.error?.message} />
+      <FieldError message={(first.error ?? last.error)?.message} />
     </Column>
   );
 }
