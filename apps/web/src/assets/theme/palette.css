@@ -16,6 +16,7 @@
   --success-fill: #047857;
   --warning: #a15c07;
   --warning-fill: #a15c07;
+  --scrim: rgb(10 12 32 / 62%);
   --shadow: 0 2px 12px rgb(20 25 56 / 7%);
 }
 

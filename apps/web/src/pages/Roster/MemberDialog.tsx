@@ -42,7 +42,7 @@ const ROLES: { value: Role; label: string; duties: string }[] = [
 export function MemberDialog({ member, onClose }: Props): ReactNode {
   const { department } = useSession();
   const save = useSaveMember(member?.id);
-  const form = useForm({
+  const form = useForm<MemberBody>({
     resolver: zodResolver(memberBodySchema),
     defaultValues: member ?? NEW_MEMBER,
   });

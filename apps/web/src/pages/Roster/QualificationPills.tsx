@@ -8,8 +8,11 @@ import type { Member } from '@rigseat/domain/admin';
 
 type Props = { member: Member };
 
-function HeldPill({ member, held }: Props & { held: Qualification }): ReactNode {
-  const today = useToday();
+function HeldPill({
+  member,
+  held,
+  today,
+}: Props & { held: Qualification; today: string }): ReactNode {
   const { key, name, needsCertification } = held;
   const expiresOn = member.certifications.find(
     ({ qualification }) => qualification === key,
@@ -27,7 +30,8 @@ function HeldPill({ member, held }: Props & { held: Qualification }): ReactNode 
 
 export function QualificationPills({ member }: Props): ReactNode {
   const { qualifications } = useSession().department;
+  const today = useToday();
   return qualifications
     .filter(({ key }) => member.qualifications.includes(key))
-    .map((held) => <HeldPill held={held} key={held.key} member={member} />);
+    .map((held) => <HeldPill held={held} key={held.key} member={member} today={today} />);
 }

@@ -10,7 +10,7 @@ export function Dialog({ title, size = '32rem', onClose, children }: Props): Rea
 
   return (
     <Modal.Root centered onClose={onClose} opened padding="lg" radius="lg" size={size} xOffset={12}>
-      <Modal.Overlay blur={3} />
+      <Modal.Overlay bg="var(--scrim)" />
       <Modal.Content>
         <Modal.Header pb="xs" role="presentation">
           <Modal.Title fw={700} fz="xl" lh={1.3} miw={0}>

@@ -12,5 +12,14 @@ export function SelectField<Values extends FieldValues>({
   ...input
 }: Props<Values>): ReactNode {
   const { value, ...field } = useField({ control, name });
-  return <Select allowDeselect={false} {...field} {...input} value={value ?? null} />;
+  return (
+    <Select
+      allowDeselect={false}
+      // Typing starts a new search, and does not add to the name of the last choice.
+      onClick={({ currentTarget }) => input.searchable && currentTarget.select()}
+      {...field}
+      {...input}
+      value={value ?? null}
+    />
+  );
 }

@@ -25,11 +25,10 @@ export function MemberPicker<Values extends FieldValues>(props: Props<Values>): 
   return (
     <SelectField
       clearable
-      comboboxProps={{ keepMounted: false, shadow: 'md' }}
       data={choices}
       limit={MOST_SHOWN}
       loading={isPending}
-      nothingFoundMessage={error?.message ?? 'Nobody by that name'}
+      nothingFoundMessage={error?.message}
       placeholder="Search the roster"
       searchable
       {...props}

@@ -77,6 +77,11 @@
     font-weight: 600;
   }
 
+  &:global(.pending) {
+    cursor: progress;
+  }
+
+  &:global(.pending)::before,
   &[aria-current]::before {
     scale: 1;
   }

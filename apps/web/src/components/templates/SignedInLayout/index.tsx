@@ -31,7 +31,7 @@ export function SignedInLayout({ children }: Props): ReactNode {
         <IconButton icon={Menu} label="Menu" onClick={menu.open} />
       </header>
       <Drawer.Root onClose={menu.close} opened={isMenuOpen} position="right" size="17rem">
-        <Drawer.Overlay blur={3} />
+        <Drawer.Overlay bg="var(--scrim)" />
         <Drawer.Content aria-label="Menu">
           <Sidebar onClose={menu.close} />
         </Drawer.Content>

@@ -7,8 +7,13 @@ const list = {
   defaultProps: {
     size: 'md',
     checkIconPosition: 'right',
-    nothingFoundMessage: 'Nothing matches',
-    comboboxProps: { shadow: 'md' },
+    // A screen reader reads only the options of a list.
+    nothingFoundMessage: (
+      <span aria-disabled role="option">
+        Nothing matches
+      </span>
+    ),
+    comboboxProps: { shadow: 'md', keepMounted: false },
   },
 };
 
