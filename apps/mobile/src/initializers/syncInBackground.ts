@@ -19,13 +19,15 @@ async function sync(services: Services): Promise<void> {
   const { serverUrl, tokenStore, crashReporter } = services;
   const token = await tokenStore.read();
   if (!token) return;
+  // The member may sign out, and another sign in, while the call is under way.
+  const isSameSession = async () => token === (await tokenStore.read());
 
   try {
     const answer = await fetchSync(createApi({ serverUrl, token, crashReporter }));
-    const isStillSignedIn = token === (await tokenStore.read());
-    if (isStillSignedIn) await applySync(services, answer);
+    if (await isSameSession()) await applySync(services, answer);
   } catch (error) {
-    const hasSessionEnded = error instanceof Refused && error.status === 401;
+    const hasSessionEnded =
+      error instanceof Refused && error.status === 401 && (await isSameSession());
     if (!hasSessionEnded) throw error;
     await tokenStore.clear();
     await stopNotifying(services);

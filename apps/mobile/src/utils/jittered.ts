@@ -1,4 +1,5 @@
-const MAX_WAIT_MS = 700;
+// With the server's own delay and the call, a screen still follows within a second.
+const MAX_WAIT_MS = 500;
 
 type Jittered = { request(): void; cancel(): void };
 
