@@ -1,10 +1,10 @@
 import { type Query, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { Unreachable } from '@/data/errors';
 import { useWholeStore } from '@/store';
-import { connectionLost } from '@/store/slices/connection';
+import { retryStarted, signalLost } from '@/store/slices/connection';
 import { onForeground } from '@/utils/onForeground';
 
 import { useIsOffline } from './useIsOffline';
@@ -18,18 +18,31 @@ export function useRefreshOnReturn(): void {
   const queryClient = useQueryClient();
   const isOffline = useIsOffline();
 
+  const readAgain = useCallback(
+    (predicate?: (query: Query) => boolean) => {
+      store.dispatch(retryStarted());
+      void queryClient.invalidateQueries({ predicate });
+    },
+    [queryClient, store],
+  );
+
   useEffect(() => {
     return connectivity.subscribe((isConnected) => {
-      if (!isConnected) store.dispatch(connectionLost());
-      else if (!store.getState().connection.isOnline) void queryClient.invalidateQueries();
+      if (!isConnected) store.dispatch(signalLost());
+      else if (!store.getState().connection.isOnline) readAgain();
     });
-  }, [connectivity, queryClient, store]);
-
-  useEffect(() => onForeground(() => void queryClient.invalidateQueries()), [queryClient]);
+  }, [connectivity, readAgain, store]);
 
   useEffect(() => {
-    const predicate = ({ state }: Query) => isOffline || state.error instanceof Unreachable;
-    const timer = setInterval(() => void queryClient.invalidateQueries({ predicate }), RETRY_MS);
+    const listener = AppState.addEventListener('change', (state) => {
+      if (state === 'active') readAgain();
+    });
+    return () => listener.remove();
+  }, [readAgain]);
+
+  useEffect(() => {
+    const isWaiting = ({ state }: Query) => isOffline || state.error instanceof Unreachable;
+    const timer = setInterval(() => readAgain(isWaiting), RETRY_MS);
     return () => clearInterval(timer);
-  }, [isOffline, queryClient]);
+  }, [isOffline, readAgain]);
 }

@@ -19,7 +19,7 @@ export function FillBar({ filled, total, color, height = 6 }: Props): ReactNode 
   const fill = colors[color ?? (share === 1 ? 'success' : 'warning')];
 
   return (
-    <View aria-hidden style={[styles.bar, { height }]}>
+    <View aria-hidden style={[styles.bar, { height, borderRadius: height / 2 }]}>
       <Svg height={height} style={StyleSheet.absoluteFill} width="100%">
         <Rect fill={colors.line} height={height} rx={height / 2} width="100%" />
         {share > 0 && (
@@ -31,5 +31,5 @@ export function FillBar({ filled, total, color, height = 6 }: Props): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 1 },
+  bar: { flexGrow: 1, overflow: 'hidden' },
 });

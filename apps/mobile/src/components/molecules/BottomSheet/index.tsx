@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -32,7 +32,13 @@ export function BottomSheet({
 }: Props): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const scroll = useRef<ScrollView>(null);
   useCoversScreen(isOpen);
+
+  // A sheet's field comes last, and iOS leaves it hidden when the keyboard shrinks the sheet.
+  function keepFieldInView(): void {
+    if (TextInput.State.currentlyFocusedInput()) scroll.current?.scrollToEnd();
+  }
 
   return (
     <Portal>
@@ -58,11 +64,18 @@ export function BottomSheet({
             {holdsList ? (
               children
             ) : (
-              <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                onLayout={keepFieldInView}
+                ref={scroll}
+              >
                 <Column style={styles.section}>{children}</Column>
               </ScrollView>
             )}
-            {footer !== undefined && <Column style={styles.section}>{footer}</Column>}
+            {footer !== undefined && (
+              <Column style={[styles.section, styles.footer]}>{footer}</Column>
+            )}
           </Modal>
         </View>
       </KeyboardAvoidingView>
@@ -81,4 +94,5 @@ const styles = StyleSheet.create({
   },
   header: { paddingLeft: space.edge, paddingRight: space.sm, paddingVertical: space.sm },
   section: { paddingHorizontal: space.edge, paddingBottom: space.lg },
+  footer: { paddingTop: space.sm },
 });

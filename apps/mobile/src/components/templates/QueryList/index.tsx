@@ -27,6 +27,7 @@ type Props<Item> = {
   header?: ReactNode;
   empty: ReactElement;
   skeletonHeights?: number[];
+  onContentSizeChange?: (width: number, height: number) => void;
   ref?: Ref<FlashListRef<Item>>;
 };
 
@@ -40,6 +41,7 @@ export function QueryList<Item>({
   header,
   empty,
   skeletonHeights,
+  onContentSizeChange,
   ref,
 }: Props<Item>): ReactNode {
   const refreshControl = usePullToRefresh(query.refetch);
@@ -83,6 +85,7 @@ export function QueryList<Item>({
       ListHeaderComponent={header ? <Column style={styles.row}>{header}</Column> : null}
       // Otherwise a row that arrives at the top would be hidden above the fold.
       maintainVisibleContentPosition={{ disabled: true }}
+      onContentSizeChange={onContentSizeChange}
       onEndReached={loadMore}
       ref={ref}
       refreshControl={refreshControl}
