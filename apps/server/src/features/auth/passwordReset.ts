@@ -10,7 +10,7 @@ import type { Services } from '../../services';
 import { deleteSessionsOf } from '../sessions/queries';
 import { updatePassword } from './accountQueries';
 import { deleteChallengesOf } from './challengeQueries';
-import type { Network } from './checkPassword';
+import { type Network, passwordCounters } from './checkPassword';
 import { clearCounters, countOrRefuse } from './rateLimits';
 import { deleteResetsOf, findLiveReset, insertReset } from './resetQueries';
 import { fingerprint, keyedHash } from './secrets';
@@ -80,8 +80,7 @@ export async function resetPassword(
   });
 
   await clearCounters(services.pool, [
-    { rule: 'passwordsOfAccountFromNetwork', subject: `${email} ${network}` },
-    { rule: 'passwordsOfAccount', subject: email },
+    ...passwordCounters(email, network).filter(({ rule }) => rule !== 'passwordsFromNetwork'),
     { rule: 'wrongCodes', subject: accountId },
     { rule: 'unusedCodes', subject: accountId },
   ]);

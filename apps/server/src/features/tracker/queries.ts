@@ -27,9 +27,3 @@ export async function saveTracked(tx: Tx, certifications: Tracked[]): Promise<vo
       do update set expires_on = excluded.expires_on, withdrawn_on = excluded.withdrawn_on
   `.execute(tx.db);
 }
-
-export async function recordTrackerHistory(tx: Tx, summaries: string[]): Promise<void> {
-  await sql`insert into history (at, summary) select ${tx.now}, unnest(${summaries}::text[])`.execute(
-    tx.db,
-  );
-}

@@ -3,10 +3,11 @@ import type { TrackerResult, TrackerRow } from '@rigseat/domain/admin';
 
 import type { Tx } from '../../db/transaction';
 import { reviewAssignments } from '../flags/reviewAssignments';
+import { recordHistories } from '../history/queries';
 import { readMembers } from '../members/readMembers';
 import { lockPeopleThenSpots } from '../spots/queries';
 import { type Card, matchRows } from './matchRows';
-import { listTracked, recordTrackerHistory, saveTracked, type Tracked } from './queries';
+import { listTracked, saveTracked, type Tracked } from './queries';
 
 export async function supplyCertifications(tx: Tx, rows: TrackerRow[]): Promise<TrackerResult> {
   const { cards, unmatched } = matchRows(rows, await readMembers(tx), tx.department.qualifications);
@@ -27,7 +28,7 @@ export async function supplyCertifications(tx: Tx, rows: TrackerRow[]): Promise<
       withdrawnOn: withdrawn ? today : null,
     })),
   );
-  await recordTrackerHistory(tx, news.map(describeCard));
+  await recordHistories(tx, null, news.map(describeCard));
   await reviewAssignments(tx, memberIds);
   return { changed: news.length, unchanged: cards.length - news.length, unmatched };
 }
