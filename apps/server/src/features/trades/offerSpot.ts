@@ -24,7 +24,11 @@ import { announceStep } from './takeStep';
 
 export async function offerSpot(tx: Tx, caller: Caller, offer: OfferBody): Promise<Trade> {
   const returnSpotId = offer.returnSpotId ?? null;
-  await lockPeopleThenSpots(tx, [caller.memberId], [offer.spotId, returnSpotId]);
+  await lockPeopleThenSpots(
+    tx,
+    [caller.memberId, offer.toMemberId ?? null],
+    [offer.spotId, returnSpotId],
+  );
   const { spot, wanted: offered } = await findPart(tx, offer.spotId, offer);
   const returnSpot = returnSpotId ? await getSpot(tx, returnSpotId) : null;
   const traded = returnSpot ? [offered, returnSpot] : [offered];
