@@ -150,7 +150,7 @@ create table shifts (
   cancelled_at timestamptz,
   -- Seven days, and the hour that a clock change adds. Searches by start time rely on this bound.
   check (starts_at < ends_at and ends_at - starts_at <= interval '169 hours'),
-  unique (department_id, id),
+  unique (id, department_id),
   foreign key (department_id, station_id) references stations (department_id, id)
 );
 create index on shifts (department_id, starts_at);
@@ -175,7 +175,8 @@ create table spots (
   -- Why the assignee is no longer eligible.
   flag text,
   check (starts_at < ends_at),
-  unique (department_id, id),
+  -- With the department first, the planner reads all of a large department's entries at each lookup.
+  unique (id, department_id),
   foreign key (department_id, shift_id) references shifts (department_id, id),
   foreign key (department_id, assignee_id) references members (department_id, id),
   constraint one_place_at_a_time

@@ -94,7 +94,7 @@ select
   members.display_name as assignee_name,
   spots.signed_up_at,
   spots.flag,
-  spots.shift_id,
+  shifts.id as shift_id,
   shifts.name as shift_name,
   shifts.starts_at as shift_start,
   shifts.ends_at as shift_end,

@@ -1,4 +1,4 @@
-import { countOf, formatDay, formatTime, groupBy, type Instant } from '@rigseat/domain';
+import { countOf, formatMoment, groupBy, type Instant } from '@rigseat/domain';
 
 import type { Tx } from '../../db/transaction';
 import { sendAlerts } from '../alerts/sendAlerts';
@@ -19,7 +19,7 @@ export async function announce(tx: Tx, placements: Placement[]): Promise<void> {
     memberId,
     type: 'scheduleChange' as const,
     title: `You have ${countOf(count, 'new shift')}`,
-    body: `Your crew's schedule is published, starting ${formatDay(start, timezone)} at ${formatTime(start, timezone)}.`,
+    body: `Your crew's schedule is published, starting ${formatMoment(start, timezone)}.`,
     shiftId,
   }));
   await sendAlerts(tx, alerts);

@@ -20,7 +20,12 @@ import {
   type StepResult,
 } from './queries';
 import { crewMemberIds } from './seating';
-import { insertPublishedShifts, listShiftsToFill, lockStation } from './shiftQueries';
+import {
+  insertPublishedShifts,
+  listShiftsToFill,
+  lockStation,
+  refreshStatistics,
+} from './shiftQueries';
 
 const payloadSchema = z.object({ departmentId: idSchema, publicationId: idSchema });
 
@@ -47,6 +52,7 @@ export async function publishNextStep(services: Services, payload: unknown): Pro
       );
     }
   });
+  await refreshStatistics(services.db);
 }
 
 async function publishStep(tx: Tx, saved: SavedStep): Promise<StepResult> {

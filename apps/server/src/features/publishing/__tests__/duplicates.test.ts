@@ -97,20 +97,22 @@ test('two rigs with the same hours at one station are both published', async () 
 });
 
 test('two publications at once make each shift once', async () => {
-  const { department, admin, shift, shiftsIn } = await aPublishedDay();
-  const body = { from: '2027-07-01', to: '2027-07-02', fillOpenSpots: true };
+  const { department, admin, template, pattern, shiftsIn } = await aPlanner();
+  const { stationId } = await pattern(await template());
+  const body = { from: '2027-07-01', to: '2027-07-02' };
   const started = [
     await admin.post('/publications', body),
     await admin.post('/publications', body),
   ];
 
   await race(
-    shift.spots,
+    [{ id: stationId }],
     started.map(
       ({ body: { id } }) =>
         () =>
           publishNextStep(world.services, { departmentId: department.id, publicationId: id }),
     ),
+    'stations',
   );
 
   expect(await shiftsIn('2027-07')).toMatchObject([{ date: '2027-07-01' }, { date: '2027-07-02' }]);
