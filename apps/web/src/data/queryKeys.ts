@@ -8,4 +8,11 @@ export const queryKeys = {
   removal: (memberId: string) => ['removal', memberId] as const,
   checklist: ['checklist'],
   trackerKeys: ['trackerKeys'],
+  shifts: (month: string, station = '') => ['shifts', month, station] as const,
+  laterShifts: (shiftId: string) => ['laterShifts', shiftId] as const,
+  templates: ['templates'],
+  planning: ['planning'],
+  crewChoices: ['crewChoices'],
+  latestPublication: ['latestPublication'],
+  publication: (id: string) => ['publication', id] as const,
 } as const;

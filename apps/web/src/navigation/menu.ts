@@ -1,8 +1,12 @@
 import {
   BadgeCheck,
+  CalendarDays,
   KeyRound,
+  LayoutTemplate,
   ListChecks,
   type LucideIcon,
+  Repeat,
+  Send,
   Settings,
   Users,
   Warehouse,
@@ -11,7 +15,12 @@ import {
 type Entry = { label: string; to: string; icon: LucideIcon; adminOnly?: boolean };
 type Section = { title: string; entries: Entry[] };
 
-const shifts: Entry[] = [];
+const shifts: Entry[] = [
+  { label: 'Schedule', to: '/schedule', icon: CalendarDays },
+  { label: 'Templates', to: '/templates', icon: LayoutTemplate },
+  { label: 'Patterns', to: '/patterns', icon: Repeat },
+  { label: 'Publish', to: '/publish', icon: Send, adminOnly: true },
+];
 
 const people: Entry[] = [{ label: 'Roster', to: '/roster', icon: Users }];
 

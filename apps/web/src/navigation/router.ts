@@ -27,10 +27,23 @@ const accountPages: RouteObject[] = [
 ];
 
 const officerPages: RouteObject[] = [
+  page(
+    'schedule/:monthOrDate?',
+    async () => (await import('@/pages/Schedule/SchedulePage')).SchedulePage,
+  ),
+  page('templates', async () => (await import('@/pages/Templates/TemplatesPage')).TemplatesPage),
+  page('patterns', async () => (await import('@/pages/Patterns/PatternsPage')).PatternsPage),
+  page('patterns/:id', async () => (await import('@/pages/Patterns/PatternPage')).PatternPage),
   page('roster', async () => (await import('@/pages/Roster/RosterPage')).RosterPage),
 ];
 
 const adminPages: RouteObject[] = [
+  page('patterns/new', async () => (await import('@/pages/Patterns/PatternPage')).NewPatternPage),
+  page('publish', async () => (await import('@/pages/Publish/PublishPage')).PublishPage),
+  page(
+    'publish/:id',
+    async () => (await import('@/pages/Publish/PublicationPage')).PublicationPage,
+  ),
   page('checklist', async () => (await import('@/pages/Checklist/ChecklistPage')).ChecklistPage),
   page('settings', async () => (await import('@/pages/Settings/SettingsPage')).SettingsPage),
   page('stations', async () => (await import('@/pages/Stations/StationsPage')).StationsPage),

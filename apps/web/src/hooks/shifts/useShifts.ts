@@ -1,0 +1,20 @@
+import { queryKeys } from '@/data/queryKeys';
+import { countLaterShifts, type CrewedShift, listShifts } from '@/data/services/shifts';
+import type { LaterShifts } from '@rigseat/domain/admin';
+
+import { type Read, useRead } from '../useRead';
+
+export function useShifts(month: string, station?: string): Read<CrewedShift[]> {
+  return useRead({
+    queryKey: queryKeys.shifts(month, station),
+    read: (api) => listShifts(api, month, station),
+  });
+}
+
+export function useLaterShifts(shiftId: string): Read<LaterShifts> {
+  return useRead({
+    queryKey: queryKeys.laterShifts(shiftId),
+    read: (api) => countLaterShifts(api, shiftId),
+    gcTime: 0,
+  });
+}
