@@ -1,6 +1,8 @@
 // The two jobs that sendAlerts enqueues. Neither holds a transaction open while it sends.
+import { setTimeout as wait } from 'node:timers/promises';
 import { z } from 'zod';
 
+import { isUnreachable } from '../../db/isUnreachable';
 import { inDepartment } from '../../db/transaction';
 import type { Services } from '../../services';
 import { type Delivery, listToMail, listToPush, markMailed } from './deliveryQueries';
@@ -32,11 +34,19 @@ export async function mailAlerts(services: Services, payload: unknown): Promise<
     if (!alert.email) continue;
     const paragraphs = [alert.body, `Sent for ${department.name}. ${closingWords(alert)}`];
     await services.mailer.send({ id: alert.id, to: alert.email, subject: alert.title, paragraphs });
+    await recordMailed(services, alert.id);
+  }
+}
 
-    // The mark stops a repeat when the job's end goes unrecorded. Throwing here would cause one.
-    await markMailed(services.db, alert.id, services.clock.now()).catch((error: unknown) =>
-      services.logger.warn({ err: error }, 'A sent mail could not be marked'),
-    );
+/** Waits out a database outage, because a job that fails now would send its mail again. */
+async function recordMailed({ db, clock }: Services, alertId: string): Promise<void> {
+  for (;;) {
+    try {
+      return await markMailed(db, alertId, clock.now());
+    } catch (error) {
+      if (!isUnreachable(error)) throw error;
+      await wait(500);
+    }
   }
 }
 

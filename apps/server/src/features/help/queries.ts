@@ -102,3 +102,25 @@ export async function closeFilledRequests(tx: Tx, spotIds: string[]): Promise<Fi
   `.execute(tx.db);
   return rows;
 }
+
+type Withdrawal = SpotSummary & { officerId: string; assigneeName: string };
+
+/** The officers whose help requests were filled by those of these spots that the caller holds. */
+export async function listWithdrawals(tx: Tx, spotIds: string[]): Promise<Withdrawal[]> {
+  const { rows } = await sql<Withdrawal>`
+    select distinct spot.*, officer_id
+    from scheduled_spots as spot
+    join help_requests as request on request.seat_id = spot.seat_id
+    where spot.id = any(${spotIds}) and filled_at is not null
+      and request.starts_at < spot."end" and request.ends_at > spot.start
+      and assignee_id <> officer_id and ${isCaller('assigneeId')}
+  `.execute(tx.db);
+  return rows;
+}
+
+function isCaller(memberColumn: string): RawBuilder<boolean> {
+  return sql`exists (
+    select from members
+    where id = ${sql.ref(memberColumn)} and account_id::text = current_setting('rigseat.account_id')
+  )`;
+}

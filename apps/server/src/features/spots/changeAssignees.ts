@@ -1,5 +1,6 @@
 import type { Tx } from '../../db/transaction';
 import { announceFilled } from '../help/announceFilled';
+import { announceWithdrawn } from '../help/announceWithdrawn';
 import { lapseTradesOn } from '../trades/lapseTrades';
 import { updateAssignees } from './queries';
 
@@ -17,6 +18,9 @@ export type AssigneeChange = {
 export async function changeAssignees(tx: Tx, changes: AssigneeChange[]): Promise<void> {
   const vacatedSpots = changes.map(({ spot }) => spot).filter((spot) => spot.assigneeId !== null);
   await lapseTradesOn(tx, vacatedSpots, 'The schedule changed');
+
+  const emptiedIds = changes.filter(({ memberId }) => !memberId).map(({ spot }) => spot.id);
+  await announceWithdrawn(tx, emptiedIds);
 
   await updateAssignees(
     tx,

@@ -4,10 +4,11 @@ import type { Db } from '../../db/connect';
 import type { Tx } from '../../db/transaction';
 import { PRIORITY } from '../../jobs/queries';
 import type { Work } from '../../jobs/sweep';
-import { listOpenSpotsUntil } from '../alerts/openSpotQueries';
+import { listOpenSpotsAmong } from '../alerts/openSpotQueries';
 import { sendAlerts } from '../alerts/sendAlerts';
 import { wordExpiries } from '../alerts/wordExpiries';
 import { wordOpenSpots } from '../alerts/wordOpenSpots';
+import { listSpotsDuring } from '../spots/queries';
 import { claimMorningRound, listDepartmentsOwedRound, listZones } from './queries';
 
 // After downtime the round goes late. From noon it is left to the next day's.
@@ -26,7 +27,14 @@ export async function sendMorningRound(tx: Tx): Promise<void> {
   const isFirstToday = await claimMorningRound(tx, localDate(tx.now, tx.department.timezone));
   if (!isFirstToday) return;
 
-  const spots = await listOpenSpotsUntil(tx, addTime(tx.now, DIGEST_DAYS * DAY));
+  const soon = await listSpotsDuring(tx, {
+    start: tx.now,
+    end: addTime(tx.now, DIGEST_DAYS * DAY),
+  });
+  const spots = await listOpenSpotsAmong(
+    tx,
+    soon.map(({ id }) => id),
+  );
   const digests = (await wordOpenSpots(tx, spots)).map((alert) => ({
     ...alert,
     title: `${alert.title} in the next ${DIGEST_DAYS} days`,

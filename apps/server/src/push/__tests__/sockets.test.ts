@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { lastLinkToken } from '../../../test/accounts';
 import { aDepartment, world } from '../../../test/harness';
 import { aPhoneOf, dial, PATIENTLY } from '../../../test/phone';
 
@@ -71,7 +72,14 @@ test("a socket hears of its own department's changes, and nothing from another",
   ]);
 });
 
+async function resetPassword({ member }) {
+  await member.post('/auth/forgot-password', { email: member.email });
+  const token = await lastLinkToken(member.email);
+  await member.post('/auth/reset-password', { token, password: 'a new password' }).expect(204);
+}
+
 test.each([
+  ['a password reset', resetPassword],
   ['signing out', ({ member }) => member.post('/auth/logout').expect(204)],
   ['removal', ({ admin, member }) => admin.delete(`/members/${member.id}`).expect(204)],
   [

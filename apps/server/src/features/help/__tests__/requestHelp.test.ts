@@ -132,6 +132,16 @@ test('an officer who fills the spot themselves is not told of it', async () => {
   expect(await alertsOf(officer)).toEqual([]);
 });
 
+test('the officer is told when the member who filled the spot undoes it', async () => {
+  const { officer, medic, spot, help } = await aMedicGap();
+  await officer.post(help);
+  await medic.post(`/spots/${spot.id}/assign`);
+
+  await medic.post(`/spots/${spot.id}/release`).expect(200);
+
+  expect((await alertsOf(officer))[0].title).toBe('June Park withdrew from the Medic spot');
+});
+
 test('a filled request reads as theirs to the taker, and as closed to the others', async () => {
   const { department, officer, medic, spot, help } = await aMedicGap();
   const other = await department.member({ qualifications: ['medic'] });
