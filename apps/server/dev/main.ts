@@ -1,9 +1,12 @@
 import cors from 'cors';
 import express from 'express';
+import { runOnce } from 'graphile-worker';
 
 import { buildApp } from '../src/app';
 import { systemClock } from '../src/clock';
 import { connect } from '../src/db/connect';
+import { mailAlerts } from '../src/features/alerts/deliver';
+import { workerOptions } from '../src/jobs/worker';
 import { createLogger } from '../src/logger';
 import { createSocketPushSender } from '../src/push/socketPushSender';
 import { createSocketServer } from '../src/push/socketServer';
@@ -32,6 +35,9 @@ const services: Services = {
   publicUrl: PUBLIC_URL,
 };
 await loadSample(services);
+
+// The mail that loading the sample causes would push the logins off the screen.
+await runOnce(workerOptions({ ...services, mailer: { send: async () => {} } }, { mailAlerts }));
 
 // The preview is a page from another port, and needs the Date header to set its clock.
 const allowPreview = cors({ exposedHeaders: ['Date'], maxAge: 3600 });

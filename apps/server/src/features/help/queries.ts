@@ -1,4 +1,4 @@
-import { type Insertable, sql } from 'kysely';
+import { type Insertable, type RawBuilder, sql } from 'kysely';
 
 import { addTime, DAY, type Instant, type SpotSummary } from '@rigseat/domain';
 
