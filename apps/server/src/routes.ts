@@ -15,6 +15,8 @@ import { patternRoutes } from './features/patterns/routes';
 import { prefsRoutes } from './features/prefs/routes';
 import { publishingRoutes } from './features/publishing/routes';
 import { qualificationRoutes } from './features/qualifications/routes';
+import { reportRoutes } from './features/reports/routes';
+import { rosterImportRoutes } from './features/rosterImport/routes';
 import { sessionRoutes } from './features/sessions/routes';
 import { shiftRoutes } from './features/shifts/routes';
 import { spotRoutes } from './features/spots/routes';
@@ -45,12 +47,14 @@ export const routes: Route[] = [
   ...webAuthRoutes,
   ...invitationRoutes,
   ...memberRoutes,
+  ...rosterImportRoutes,
   ...qualificationRoutes,
   ...trackerRoutes,
   ...shiftRoutes,
   ...templateRoutes,
   ...patternRoutes,
   ...publishingRoutes,
+  ...reportRoutes,
   ...healthRoutes,
   openApiRoute(() => routes),
 ];

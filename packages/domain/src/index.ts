@@ -13,7 +13,7 @@ export * from './api/timeAway';
 export * from './api/trades';
 export * from './cover/describePlan';
 export * from './cover/findCover';
-export { isFree } from './eligibility/checks';
+export { isFree, staysCertified } from './eligibility/checks';
 export * from './eligibility/credentials';
 export * from './eligibility/describeNeeds';
 export * from './eligibility/findRefusal';

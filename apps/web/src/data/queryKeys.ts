@@ -6,6 +6,8 @@ export const queryKeys = {
   stations: ['stations'],
   members: ['members'],
   removal: (memberId: string) => ['removal', memberId] as const,
+  rosterPreview: (uploadId: string, corrections: object) =>
+    ['rosterPreview', uploadId, corrections] as const,
   checklist: ['checklist'],
   trackerKeys: ['trackerKeys'],
   shifts: (month: string, station = '') => ['shifts', month, station] as const,
@@ -15,4 +17,5 @@ export const queryKeys = {
   crewChoices: ['crewChoices'],
   latestPublication: ['latestPublication'],
   publication: (id: string) => ['publication', id] as const,
+  report: (name: string, query: object) => ['report', name, query] as const,
 } as const;

@@ -1,6 +1,8 @@
 import {
   BadgeCheck,
   CalendarDays,
+  ChartColumn,
+  FileUp,
   KeyRound,
   LayoutTemplate,
   ListChecks,
@@ -20,9 +22,13 @@ const shifts: Entry[] = [
   { label: 'Templates', to: '/templates', icon: LayoutTemplate },
   { label: 'Patterns', to: '/patterns', icon: Repeat },
   { label: 'Publish', to: '/publish', icon: Send, adminOnly: true },
+  { label: 'Reports', to: '/reports', icon: ChartColumn },
 ];
 
-const people: Entry[] = [{ label: 'Roster', to: '/roster', icon: Users }];
+const people: Entry[] = [
+  { label: 'Roster', to: '/roster', icon: Users },
+  { label: 'Import', to: '/import', icon: FileUp, adminOnly: true },
+];
 
 const setUp: Entry[] = [
   { label: 'Checklist', to: '/checklist', icon: ListChecks, adminOnly: true },

@@ -35,6 +35,22 @@ const officerPages: RouteObject[] = [
   page('patterns', async () => (await import('@/pages/Patterns/PatternsPage')).PatternsPage),
   page('patterns/:id', async () => (await import('@/pages/Patterns/PatternPage')).PatternPage),
   page('roster', async () => (await import('@/pages/Roster/RosterPage')).RosterPage),
+  page('reports', async () => (await import('@/pages/Reports/HoursPage')).HoursPage),
+  page('reports/coverage', async () => (await import('@/pages/Reports/CoveragePage')).CoveragePage),
+  page(
+    'reports/shift-reports',
+    async () => (await import('@/pages/Reports/ShiftReportsPage')).ShiftReportsPage,
+  ),
+  page(
+    'reports/missed-clock-ins',
+    async () => (await import('@/pages/Reports/MissedClockInsPage')).MissedClockInsPage,
+  ),
+  page('reports/trades', async () => (await import('@/pages/Reports/TradesPage')).TradesPage),
+  page(
+    'reports/certifications',
+    async () => (await import('@/pages/Reports/CertificationsPage')).CertificationsPage,
+  ),
+  page('reports/history', async () => (await import('@/pages/Reports/HistoryPage')).HistoryPage),
 ];
 
 const adminPages: RouteObject[] = [
@@ -45,6 +61,7 @@ const adminPages: RouteObject[] = [
     async () => (await import('@/pages/Publish/PublicationPage')).PublicationPage,
   ),
   page('checklist', async () => (await import('@/pages/Checklist/ChecklistPage')).ChecklistPage),
+  page('import', async () => (await import('@/pages/Import/ImportPage')).ImportPage),
   page('settings', async () => (await import('@/pages/Settings/SettingsPage')).SettingsPage),
   page('stations', async () => (await import('@/pages/Stations/StationsPage')).StationsPage),
   page(

@@ -1,4 +1,5 @@
 export * from '../refusals/roster';
+export * from '../refusals/rosterImport';
 export * from './accounts';
 // What only the website and the server need. It stays out of the phone's bundle.
 export * from './cycles';
@@ -6,6 +7,8 @@ export * from './members';
 export * from './patterns';
 export * from './publications';
 export * from './publishRules';
+export * from './reports';
+export * from './roster';
 export * from './setUp';
 export * from './shiftRules';
 export * from './shifts';

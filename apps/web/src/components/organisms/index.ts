@@ -4,6 +4,7 @@ export { InviteAllDialog } from './InviteAllDialog';
 export { MemberPicker } from './MemberPicker';
 export { MonthTable } from './MonthTable';
 export { type Column, PagedTable } from './PagedTable';
+export { Pager } from './PagedTable/Pager';
 export { QualificationPicker } from './QualificationPicker';
 export { SetUpBanner } from './SetUpBanner';
 export { BLANK_SHIFT, ShiftFields } from './ShiftFields';
