@@ -31,6 +31,9 @@ export const REFUSAL_STATUS = {
   last_admin: 422,
   still_in_use: 422,
   list_full: 422,
+  unreadable_file: 422,
+  file_has_problems: 422,
+  roster_changed: 409,
 
   // Eligibility
   shift_ended: 422,

@@ -1,0 +1,32 @@
+/** A row that is not blank. `number` is the one that a spreadsheet shows. */
+export type SheetRow = { number: number; cells: string[] };
+export type Sheet = { name: string; rows: SheetRow[] };
+
+const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
+const NOTHING = /^(|[-–—]+|#?n\/?a|n\.a\.|none|null)$/i;
+const LONGEST_QUOTE = 60;
+
+export function tidyCell(cell: string): string {
+  return cell
+    .normalize()
+    .replace(INVISIBLE, '')
+    .replace(/[^\S\n]+/g, ' ')
+    .trim();
+}
+
+export function saysNothing(cell: string): boolean {
+  return NOTHING.test(cell);
+}
+
+/** One spelling for "EMT-B", "emt b" and "E.M.T.B". Other signs stay: "Medic?" is not "Medic". */
+export function fold(text: string): string {
+  return text.toLowerCase().replace(/[\s./_\-‐-—]/g, '');
+}
+
+export function shorten(text: string): string {
+  return text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text;
+}
+
+export function quote(text: string): string {
+  return `“${shorten(text)}”`;
+}
