@@ -33,12 +33,7 @@ export function useRefreshOnReturn(): void {
     });
   }, [connectivity, readAgain, store]);
 
-  useEffect(() => {
-    const listener = AppState.addEventListener('change', (state) => {
-      if (state === 'active') readAgain();
-    });
-    return () => listener.remove();
-  }, [readAgain]);
+  useEffect(() => onForeground(readAgain), [readAgain]);
 
   useEffect(() => {
     const isWaiting = ({ state }: Query) => isOffline || state.error instanceof Unreachable;

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useRef } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -36,9 +36,10 @@ export function BottomSheet({
   useCoversScreen(isOpen);
 
   // A sheet's field comes last, and iOS leaves it hidden when the keyboard shrinks the sheet.
-  function keepFieldInView(): void {
-    if (TextInput.State.currentlyFocusedInput()) scroll.current?.scrollToEnd();
-  }
+  useEffect(() => {
+    const listener = Keyboard.addListener('keyboardDidShow', () => scroll.current?.scrollToEnd());
+    return () => listener.remove();
+  }, []);
 
   return (
     <Portal>
@@ -67,7 +68,7 @@ export function BottomSheet({
               <ScrollView
                 alwaysBounceVertical={false}
                 keyboardShouldPersistTaps="handled"
-                onLayout={keepFieldInView}
+
                 ref={scroll}
               >
                 <Column style={styles.section}>{children}</Column>
