@@ -17,7 +17,7 @@ const LONGEST_STOP_MS = 25_000;
 
 async function serve(): Promise<void> {
   const settings = readSettings(process.env);
-  const { databaseUrl, sessionSecret, publicUrl, trustProxy, port } = settings;
+  const { databaseUrl, sessionSecret, publicUrl, trustProxy, host, port } = settings;
   const logger = createLogger('info');
   const core = {
     ...(await openDatabase(databaseUrl, MIGRATIONS, logger)),
@@ -38,7 +38,7 @@ async function serve(): Promise<void> {
     process.on('SIGTERM', resolve).on('SIGINT', resolve),
   );
   const app = buildApp(services, WEBSITE);
-  const server = await startServer(services, { app, io, port, runsJobs: true });
+  const server = await startServer(services, { app, io, host, port, runsJobs: true });
   logger.info(`Rigseat is listening on port ${server.port}`);
 
   await askedToStop;

@@ -13,6 +13,7 @@ const settingsSchema = z
     MAIL_FROM: z.string().includes('@', 'must be an e-mail address'),
     SESSION_SECRET: z.string().min(32, 'must be at least 32 characters'),
     PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must start with https:// or http://' }),
+    HOST: z.string().optional(),
     PORT: wholeNumberUpTo(65_535).default(4000),
     TRUST_PROXY: wholeNumberUpTo(10).default(0),
   })
@@ -22,6 +23,7 @@ const settingsSchema = z
     mailFrom: values.MAIL_FROM,
     sessionSecret: values.SESSION_SECRET,
     publicUrl: values.PUBLIC_URL.replace(/\/+$/, ''),
+    host: values.HOST,
     port: values.PORT,
     trustProxy: values.TRUST_PROXY,
   }));

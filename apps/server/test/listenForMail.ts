@@ -1,10 +1,11 @@
-import { simpleParser } from 'mailparser';
+import { type ParsedMail, simpleParser } from 'mailparser';
 import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
 import { SMTPServer } from 'smtp-server';
 
 /** A real mail server on this machine, with the mails that it has taken. */
 export async function listenForMail() {
-  const mails = [];
+  const mails: ParsedMail[] = [];
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -15,6 +16,7 @@ export async function listenForMail() {
     },
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  const close = () => new Promise((resolve) => smtp.close(resolve));
-  return { url: `smtp://127.0.0.1:${smtp.server.address().port}`, mails, close };
+  const { port } = smtp.server.address() as AddressInfo;
+  const close = () => new Promise<void>((resolve) => smtp.close(resolve));
+  return { url: `smtp://127.0.0.1:${port}`, mails, close };
 }

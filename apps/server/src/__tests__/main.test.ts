@@ -1,44 +1,34 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import supertest from 'supertest';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { aDepartment, world } from '../../test/harness';
 import { aPhoneOf, PATIENTLY } from '../../test/phone';
+import { spawnServer } from '../../test/serverProcess';
 import { anSmtpListener } from '../../test/smtpListener';
 
 const itsConnections =
   "pg_stat_activity where datname = current_database() and application_name = 'main'";
 
 function spawnMain(settings = {}) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
-    env: {
-      ...process.env,
-      DATABASE_URL: world.databaseUrl,
-      SMTP_URL: 'smtp://127.0.0.1',
-      MAIL_FROM: 'shifts@example.org',
-      SESSION_SECRET: world.services.sessionSecret,
-      PUBLIC_URL: world.services.publicUrl,
-      PORT: '0',
-      PGAPPNAME: 'main',
-      TZ: 'UTC',
-      ...settings,
-    },
+  const main = spawnServer(['--import', 'tsx', 'apps/server/src/main.ts'], {
+    DATABASE_URL: world.databaseUrl,
+    SMTP_URL: 'smtp://127.0.0.1',
+    MAIL_FROM: 'shifts@example.org',
+    SESSION_SECRET: world.services.sessionSecret,
+    PUBLIC_URL: world.services.publicUrl,
+    PGAPPNAME: 'main',
+    ...settings,
   });
-  let output = '';
-  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
-  const exitCode = once(child, 'close').then(([code]) => code);
   onTestFinished(async () => {
-    child.kill('SIGKILL');
-    await exitCode;
+    main.child.kill('SIGKILL');
+    await main.exitCode;
   });
-  return { child, exitCode, output: () => output };
+  return main;
 }
 
 async function aServerProcess(smtp) {
   const main = spawnMain({ SMTP_URL: smtp.url });
-  await expect.poll(main.output, PATIENTLY).toContain('listening on port');
-  return { ...main, url: `http://127.0.0.1:${/listening on port (\d+)/.exec(main.output())[1]}` };
+  return { ...main, url: await main.listening() };
 }
 
 /** These processes read the real clock, so the shift is far ahead of any day that the test may run on. */
