@@ -13,6 +13,8 @@ export function toCallList(
   { onHomeShift, recipients }: HelpPreview,
   wasJustSent: boolean,
 ): CallListEntry[] {
+  if (onHomeShift.length === 0 && recipients.length === 0) return [];
+
   const entries: CallListEntry[] = [];
   if (onHomeShift.length > 0) entries.push({ kind: 'homeHeading', id: 'homeHeading' });
   for (const person of onHomeShift) entries.push({ kind: 'onHomeShift', ...person });

@@ -1,4 +1,4 @@
-import { type Instant, overlaps, type Shift, type Spot, type SpotSummary } from '@rigseat/domain';
+import { overlaps, type Shift, type Spot, type SpotSummary } from '@rigseat/domain';
 
 /** A spot that also names its shift, so that a sheet can show it by itself. */
 export type ShiftSpot = Spot & SpotSummary;
@@ -13,19 +13,10 @@ export function isFilled(spot: ShiftSpot): spot is FilledSpot {
   return spot.assigneeId !== null;
 }
 
-/** What becomes of a spot when an officer takes its assignee off. */
-export function describeOpening(spot: Spot, now: Instant): string {
-  return now < spot.start
-    ? 'The spot opens.'
-    : 'The rest of the spot opens, and the hours worked stay theirs.';
-}
-
 /** What has become of an open spot: the part of its hours that is still open, or else the one that was taken. */
 export function followSpot(seen: SpotSummary, shift: Shift): ShiftSpot | undefined {
   const spots = spotsOf(shift);
   const same = spots.find(({ id }) => id === seen.id);
-  const stillOpen = spots.find(
-    (part) => part.seatId === same?.seatId && overlaps(part, seen) && !isFilled(part),
-  );
-  return stillOpen ?? same;
+  const parts = spots.filter((part) => part.seatId === same?.seatId && overlaps(part, seen));
+  return parts.find((part) => !isFilled(part) && part.refusal?.code !== 'shift_ended') ?? same;
 }

@@ -8,17 +8,16 @@ import { useCurrentMember, useDepartment } from '@/context/DepartmentContext';
 import { useSignUp } from '@/hooks/shifts/useSignUp';
 import { useSpotActions } from '@/hooks/shifts/useSpotActions';
 import { joinFacts } from '@/utils/joinFacts';
-import { describeNeeds } from '@/utils/shifts';
 import { isFilled, type ShiftSpot } from '@/utils/spots/shiftSpots';
 import type { OpenSheet } from '@/utils/spots/spotActions';
-import { formatHours, type Shift } from '@rigseat/domain';
+import { describeNeeds, formatHours, type Shift } from '@rigseat/domain';
 
 import { AssigneeDetails } from './AssigneeDetails';
 import { AssigneeTag } from './AssigneeTag';
 import { HelpAnswer } from './HelpAnswer';
 import { RequestHelpButton } from './RequestHelpButton';
 
-const NAME_WIDTH = 128;
+const NAME_WIDTH = 108;
 
 type Props = { shift: Shift; spot: ShiftSpot; onOpen: OpenSheet };
 

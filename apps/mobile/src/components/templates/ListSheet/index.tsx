@@ -1,11 +1,12 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { type ComponentProps, type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BottomSheet } from '@/components/molecules';
 
 import { QueryList } from '../QueryList';
 
-const SHARE_OF_SCREEN = 0.62;
+const SHORTEST = 200;
+const MOST_OF_SCREEN = 0.64;
 
 type Props<Item> = ComponentProps<typeof QueryList<Item>> & {
   title: string;
@@ -13,19 +14,27 @@ type Props<Item> = ComponentProps<typeof QueryList<Item>> & {
   footer?: ReactNode;
 };
 
-/** A sheet around a list of any length. FlashList needs a height, which gives way to the keyboard. */
+/** A sheet around a list of any length. */
 export function ListSheet<Item>({ title, onClose, footer, ...list }: Props<Item>): ReactNode {
-  const { height } = useWindowDimensions();
+  const screen = useWindowDimensions();
+  // FlashList must be given a height. It only grows, so that a search does not move its own field.
+  const [tallest, setTallest] = useState(SHORTEST);
+  const limit = screen.height * MOST_OF_SCREEN;
+
+  function fit(_width: number, contentHeight: number): void {
+    setTallest((height) => Math.max(height, Math.min(contentHeight, limit)));
+  }
 
   return (
     <BottomSheet footer={footer} holdsList onClose={onClose} title={title}>
-      <View style={[styles.list, { height: height * SHARE_OF_SCREEN }]}>
-        <QueryList skeletonHeights={[48, 48, 48]} {...list} />
+      <View style={[styles.list, { height: tallest }]}>
+        <QueryList onContentSizeChange={fit} skeletonHeights={[48, 48, 48]} {...list} />
       </View>
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
+  // Gives way to the keyboard.
   list: { flexShrink: 1 },
 });

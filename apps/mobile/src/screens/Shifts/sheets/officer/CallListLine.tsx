@@ -1,5 +1,4 @@
 import House from 'lucide-react-native/icons/house';
-import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
@@ -8,7 +7,9 @@ import { IconLine } from '@/components/molecules';
 import { CallRow } from '@/components/organisms';
 import { useIsOffline } from '@/hooks/connection/useIsOffline';
 import type { CallListEntry, OnHomeShift } from '@/utils/spots/callList';
-import { countOf, noRecipients } from '@rigseat/domain';
+import { countOf } from '@rigseat/domain';
+
+import { NobodyToAlert } from './NobodyToAlert';
 
 type Props = { entry: CallListEntry; onMove: (person: OnHomeShift) => void };
 
@@ -32,7 +33,7 @@ export function CallListLine({ entry, onMove }: Props): ReactNode {
       );
     case 'count':
       return entry.count === 0 ? (
-        <IconLine icon={UserX} text={noRecipients().message} tone="warning" />
+        <NobodyToAlert />
       ) : (
         <IconLine
           icon={Users}

@@ -18,6 +18,7 @@ import type { SheetProps } from '../types';
 import { CallListLine } from './CallListLine';
 import { LastRequestNote } from './LastRequestNote';
 import { MoveMemberSheet } from './MoveMemberSheet';
+import { NobodyToAlert } from './NobodyToAlert';
 
 export function HelpRequestSheet({ spot, onOpen, onClose }: SheetProps): ReactNode {
   const { timezone } = useDepartment();
@@ -58,7 +59,7 @@ export function HelpRequestSheet({ spot, onOpen, onClose }: SheetProps): ReactNo
           label="Find cover"
           onPress={() => discard.askBefore(() => onOpen({ name: 'cover', spot }))}
           style={styles.share}
-          variant="outlined"
+          variant={recipients.length > 0 ? 'outlined' : 'filled'}
         />
         {recipients.length > 0 && (
           <Button
@@ -77,7 +78,7 @@ export function HelpRequestSheet({ spot, onOpen, onClose }: SheetProps): ReactNo
   return (
     <>
       <ListSheet
-        empty={<></>}
+        empty={<NobodyToAlert />}
         footer={query.data && footer}
         header={header}
         items={query.data && toCallList(query.data, waitsUntil !== undefined)}

@@ -1,18 +1,20 @@
 import type { ReactNode } from 'react';
 
-import { AppText } from '@/components/atoms';
-import { SpotHeading } from '@/components/molecules';
 import { useMarkOut } from '@/hooks/staffing/useRelease';
-import { useNow } from '@/hooks/time/useNow';
-import { describeOpening, type FilledSpot, spotsOf } from '@/utils/spots/shiftSpots';
+import { type FilledSpot, spotsOf } from '@/utils/spots/shiftSpots';
 import type { MarkedOut } from '@rigseat/domain';
 
 import type { SheetProps } from '../types';
-import { ReasonSheet } from './ReasonSheet';
+import { TakeOffSheet } from './TakeOffSheet';
+
+const wording = {
+  title: 'Mark this member out?',
+  confirmLabel: 'Mark out',
+  afterwards: "They won't be asked to fill it.",
+};
 
 export function MarkOutSheet({ spot, onOpen, onClose }: SheetProps<FilledSpot>): ReactNode {
-  const markOut = useMarkOut();
-  const now = useNow();
+  const write = useMarkOut();
 
   function goOn({ shift, openSpotId }: MarkedOut): void {
     const opened = spotsOf(shift).find(({ id }) => id === openSpotId);
@@ -21,18 +23,6 @@ export function MarkOutSheet({ spot, onOpen, onClose }: SheetProps<FilledSpot>):
   }
 
   return (
-    <ReasonSheet
-      confirmLabel="Mark out"
-      destructive
-      onClose={onClose}
-      onConfirm={(reason) =>
-        markOut.run({ spotId: spot.id, memberId: spot.assigneeId, reason }, goOn)
-      }
-      title="Mark this member out?"
-      write={markOut}
-    >
-      <SpotHeading spot={spot} />
-      <AppText tone="quiet">{describeOpening(spot, now)} They won't be asked to fill it.</AppText>
-    </ReasonSheet>
+    <TakeOffSheet onClose={onClose} onDone={goOn} spot={spot} wording={wording} write={write} />
   );
 }

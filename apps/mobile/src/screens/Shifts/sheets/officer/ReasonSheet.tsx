@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { BottomSheet, FormField } from '@/components/molecules';
@@ -43,6 +44,12 @@ export function ReasonSheet({
   });
   const discard = useDiscardQuestion(formState.isDirty);
 
+  const confirm = handleSubmit(({ reason }) => {
+    // The keyboard could hide a field that the server refuses.
+    Keyboard.dismiss();
+    onConfirm(reason);
+  });
+
   return (
     <>
       <BottomSheet
@@ -50,7 +57,7 @@ export function ReasonSheet({
           <WriteButton
             disabled={disabled}
             label={confirmLabel}
-            onPress={handleSubmit(({ reason }) => onConfirm(reason))}
+            onPress={confirm}
             variant={destructive ? 'danger' : 'filled'}
             write={write}
           />

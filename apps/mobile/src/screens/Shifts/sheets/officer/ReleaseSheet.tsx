@@ -1,31 +1,20 @@
 import type { ReactNode } from 'react';
 
-import { AppText } from '@/components/atoms';
-import { SpotHeading } from '@/components/molecules';
 import { useRelease } from '@/hooks/staffing/useRelease';
-import { useNow } from '@/hooks/time/useNow';
-import { describeOpening, type FilledSpot } from '@/utils/spots/shiftSpots';
+import type { FilledSpot } from '@/utils/spots/shiftSpots';
 
 import type { SheetProps } from '../types';
-import { ReasonSheet } from './ReasonSheet';
+import { TakeOffSheet } from './TakeOffSheet';
+
+const wording = {
+  title: 'Release this member?',
+  confirmLabel: 'Release',
+  afterwards: 'Any qualified member can then sign up.',
+};
 
 export function ReleaseSheet({ spot, onClose }: SheetProps<FilledSpot>): ReactNode {
-  const release = useRelease();
-  const now = useNow();
-
+  const write = useRelease();
   return (
-    <ReasonSheet
-      confirmLabel="Release"
-      destructive
-      onClose={onClose}
-      onConfirm={(reason) =>
-        release.run({ spotId: spot.id, memberId: spot.assigneeId, reason }, onClose)
-      }
-      title="Release this member?"
-      write={release}
-    >
-      <SpotHeading spot={spot} />
-      <AppText tone="quiet">{describeOpening(spot, now)}</AppText>
-    </ReasonSheet>
+    <TakeOffSheet onClose={onClose} onDone={onClose} spot={spot} wording={wording} write={write} />
   );
 }
