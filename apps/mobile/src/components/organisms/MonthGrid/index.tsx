@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DayCell } from '@/components/molecules';
 import { type MonthFilter, useDaySummaries } from '@/hooks/month/useMonth';
-import { weeksOf } from '@/utils/month/weeks';
+import { weeksOf } from '@rigseat/domain';
 
 type Props = {
   month: string;
