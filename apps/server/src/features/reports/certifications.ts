@@ -11,7 +11,7 @@ import type { CertificationsRow, CertificationsTotals, ReportFilter } from '@rig
 
 import type { Tx } from '../../db/transaction';
 import { loadCandidates, type RosterCandidate } from '../eligibility/candidates';
-import { listSpotsHeldBy, type SpotRow } from '../spots/queries';
+import { listQualifiedSpots, type QualifiedSpot } from './certificationQueries';
 import { type Listing, mapBatches, rowsFrom } from './listing';
 
 type Card = {
@@ -58,7 +58,7 @@ function cardsOf(tx: Tx, holder: RosterCandidate, today: string): Card[] {
 
 async function presentCards(tx: Tx, cards: Card[]): Promise<CertificationsRow[]> {
   const holderIds = cards.map(({ holder }) => holder.id);
-  const held = groupBy(await listSpotsHeldBy(tx, holderIds), ({ assigneeId }) => assigneeId);
+  const held = groupBy(await listQualifiedSpots(tx, holderIds), ({ assigneeId }) => assigneeId);
   return cards.map((card) => {
     const atRisk = keepAtRisk(tx, card, held.get(card.holder.id) ?? []);
     return {
@@ -73,7 +73,11 @@ async function presentCards(tx: Tx, cards: Card[]): Promise<CertificationsRow[]>
 }
 
 /** The spots with a need that this card answers, and that no card of the holder's lasts for. */
-function keepAtRisk({ department: rules, now }: Tx, card: Card, spots: SpotRow[]): SpotRow[] {
+function keepAtRisk(
+  { department: rules, now }: Tx,
+  card: Card,
+  spots: QualifiedSpot[],
+): QualifiedSpot[] {
   const covered = keysCoveredBy(card.key, rules.qualifications);
   return spots.filter((held) => {
     const spot = { ...held, requiredQuals: held.requiredQuals.filter((key) => covered.has(key)) };
@@ -82,8 +86,9 @@ function keepAtRisk({ department: rules, now }: Tx, card: Card, spots: SpotRow[]
 }
 
 /** "Day · Medic · Station 1: Jun 12, 2027; Jun 15, 2027" */
-function describeSpots(spots: SpotRow[], zone: string): string {
-  const dateOf = ({ start }: SpotRow): string => formatDate(localDate(start, zone), 'withYear');
+function describeSpots(spots: QualifiedSpot[], zone: string): string {
+  const dateOf = ({ start }: QualifiedSpot): string =>
+    formatDate(localDate(start, zone), 'withYear');
   const byPlace = groupBy(spots, (spot) => `${spot.shiftName} · ${spot.label} · ${spot.station}`);
   return [...byPlace]
     .map(([place, alike]) => `${place}: ${alike.map(dateOf).join('; ')}`)

@@ -27,6 +27,7 @@ import { listHistory } from './historyQueries';
 import { listHours } from './hours';
 import type { Listing } from './listing';
 import { listMissedClockIns } from './missedClockInQueries';
+import { planForReports } from './queries';
 import { listShiftReports } from './shiftReportQueries';
 import { listTrades } from './trades';
 
@@ -43,6 +44,7 @@ function routesOf<Row extends ReportRow, Totals>(
       query: reportQuerySchema,
       answer: reportAnswerSchema(report),
       async handle({ tx, query }) {
+        await planForReports(tx);
         const { totals, rowCount, rows } = await list(tx, query);
         const pageSize = report.isPaged ? REPORT_PAGE_SIZE : rowCount;
         return { totals, rowCount, rows: await rows.read((query.page - 1) * pageSize, pageSize) };
@@ -55,7 +57,10 @@ function routesOf<Row extends ReportRow, Totals>(
       summary: `Gives the report “${report.title}” as a CSV or .xlsx file`,
       query: downloadQuerySchema,
       answer: z.custom<Download>(),
-      handle: async ({ tx, query }) => makeDownload(report, await list(tx, query), query),
+      async handle({ tx, query }) {
+        await planForReports(tx);
+        return makeDownload(report, await list(tx, query), query);
+      },
       send: (response, { name, chunks }) => Readable.from(chunks).pipe(response.attachment(name)),
     }),
   ];
