@@ -1,4 +1,5 @@
 import { NativeSelect, TextInput } from '@mantine/core';
+import { useDidUpdate } from '@mantine/hooks';
 import { type ReactNode, useState } from 'react';
 
 import { reportFilterSchema } from '@rigseat/domain/admin';
@@ -16,12 +17,12 @@ const FIELDS = [
 
 export function DaysPicker({ days, periods, onChange }: Props): ReactNode {
   // Dates are half typed or out of order on their way to a new range. Those stay in the fields.
-  const [typed, setTyped] = useState<{ over: Days; days: Days } | null>(null);
-  const shown = typed && isSame(typed.over, days) ? typed.days : days;
+  const [shown, setShown] = useState(days);
+  useDidUpdate(() => setShown(days), [days.from, days.to]);
   const faults = reportFilterSchema.safeParse(shown).error?.issues ?? [];
 
   function choose(next: Days): void {
-    setTyped({ over: days, days: next });
+    setShown(next);
     if (reportFilterSchema.safeParse(next).success) onChange(next);
   }
 

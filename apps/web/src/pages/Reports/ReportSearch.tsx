@@ -1,4 +1,4 @@
-import { useDebouncedCallback } from '@mantine/hooks';
+import { useDebouncedCallback, useDidUpdate } from '@mantine/hooks';
 import { type ReactNode, useState } from 'react';
 
 import { SearchInput } from '@/components/molecules';
@@ -13,6 +13,11 @@ const TYPING_PAUSE = 400;
 export function ReportSearch({ search, onSearch }: Props): ReactNode {
   const [text, setText] = useState(search);
   const searchSoon = useDebouncedCallback(onSearch, TYPING_PAUSE);
+
+  // A link to the same report clears the search.
+  useDidUpdate(() => {
+    if (search === '') setText('');
+  }, [search]);
 
   function type(typed: string): void {
     const next = typed.slice(0, LIMITS.nameLength);

@@ -28,10 +28,15 @@
 }
 
 .figures {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(9.5rem, 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: 0.75rem;
   margin: 0;
+
+  & > * {
+    flex: 1 1 9.5rem;
+    justify-content: space-between;
+  }
 }
 
 .table {
