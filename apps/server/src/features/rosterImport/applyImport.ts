@@ -20,7 +20,8 @@ import { addQualification } from '../qualifications/changeQualifications';
 import type { Caller } from '../sessions/authenticate';
 import { lockPeopleThenSpots } from '../spots/queries';
 import { previewImport } from './previewImport';
-import { saveExpiries, saveMembers } from './queries';
+import { saveMembers } from './queries';
+import { saveExpiries } from './saveExpiries';
 
 type Upload = { bytes: Buffer; corrections?: Corrections; fingerprint?: string };
 

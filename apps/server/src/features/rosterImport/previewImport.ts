@@ -23,7 +23,7 @@ import { readText } from './readText';
 import { isWorkbook, readWorkbook } from './readWorkbook';
 import { refuseTooManyRows } from './sheetRows';
 
-const ROWS_AT_A_TIME = 250;
+const ROWS_AT_A_TIME = 100;
 
 function chooseSheet(sheets: Sheet[], chosen: string | undefined): Sheet {
   const sheet = chosen ? sheets.find(({ name }) => name === chosen) : likeliestRoster(sheets);
@@ -54,7 +54,8 @@ export async function previewImport(
   const layout = settleLayout(sheet, tx.department.qualifications, corrections);
   if (layout.rows.length > ROSTER_LIMITS.rows) refuseTooManyRows();
 
-  const plan = planImport(layout, await readEntries(layout), await readMembers(tx));
+  const roster = await readMembers(tx);
+  const plan = planImport(layout, await readEntries(layout), roster);
   await letOthersRun();
   return {
     ...plan,

@@ -2,9 +2,10 @@ import { sql } from 'kysely';
 
 import type { PlannedMember } from '@rigseat/domain/admin';
 
+import { anyOf } from '../../db/anyOf';
 import type { Tx } from '../../db/transaction';
 
-type ImportedMember = PlannedMember & { id: string };
+export type ImportedMember = PlannedMember & { id: string };
 
 export async function saveMembers(tx: Tx, members: ImportedMember[]): Promise<void> {
   await sql`
@@ -23,23 +24,24 @@ export async function saveMembers(tx: Tx, members: ImportedMember[]): Promise<vo
   `.execute(tx.db);
 }
 
-/** Replaces the typed dates of these qualifications, except where the tracker supplies one. */
-export async function saveExpiries(tx: Tx, members: ImportedMember[]): Promise<void> {
-  const expiries = members.flatMap(({ id, certifications }) =>
-    certifications.map((certification) => ({ memberId: id, ...certification })),
-  );
+export type Expiry = { memberId: string; qualification: string; expiresOn: string };
+
+export function listCertifications(tx: Tx): Promise<(Expiry & { id: string; source: string })[]> {
+  return tx.db
+    .selectFrom('certifications')
+    .select(['id', 'memberId', 'qualification', 'expiresOn', 'source'])
+    .execute();
+}
+
+export async function replaceCertifications(
+  tx: Tx,
+  oldIds: string[],
+  expiries: Expiry[],
+): Promise<void> {
+  await tx.db.deleteFrom('certifications').where('id', '=', anyOf(oldIds)).execute();
   await sql`
-    with typed as (
-      select * from json_to_recordset(${JSON.stringify(expiries)})
-        as imported ("memberId" uuid, qualification text, "expiresOn" date)
-      where ("memberId", qualification) not in (
-        select member_id, qualification from certifications where source = 'tracker'
-      )
-    ), replaced as (
-      delete from certifications
-      where source = 'manual'
-        and (member_id, qualification) in (select "memberId", qualification from typed)
-    )
-    insert into certifications (member_id, qualification, expires_on) select * from typed
+    insert into certifications (member_id, qualification, expires_on)
+    select * from json_to_recordset(${JSON.stringify(expiries)})
+      as imported ("memberId" uuid, qualification text, "expiresOn" date)
   `.execute(tx.db);
 }

@@ -11,7 +11,7 @@ import type { Review } from './review';
 type Props = Review & { fileName: string };
 
 const USES: { value: ColumnUse; label: string }[] = [
-  { value: 'ignored', label: 'Not imported' },
+  { value: 'ignored', label: 'Ignore' },
   { value: 'name', label: 'Name' },
   { value: 'firstName', label: 'First name' },
   { value: 'lastName', label: 'Last name' },

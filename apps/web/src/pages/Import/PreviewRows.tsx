@@ -68,7 +68,7 @@ export function PreviewRows({ preview, corrections, onCorrect }: Review): ReactN
           tone="warning"
         />
       )}
-      {preview.passedOverRows.length > 0 && (
+      {!problemOfFile && preview.passedOverRows.length > 0 && (
         <Text c="quiet" size="sm">
           Passed over as totals, notes, headings or blanks: {nameRows(preview.passedOverRows)}.
         </Text>

@@ -4,10 +4,12 @@ export type Sheet = { name: string; rows: SheetRow[] };
 
 const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
 const NOTHING = /^(|[-–—]+|#?n\/?a|n\.a\.|none|null)$/i;
+const LONGEST_CELL = 2000;
 const LONGEST_QUOTE = 60;
 
+/** A cell that is cut short ends in “…”, so it is never taken for a valid value. */
 export function tidyCell(cell: string): string {
-  return cell
+  return shorten(cell, LONGEST_CELL)
     .normalize()
     .replace(INVISIBLE, '')
     .replace(/[^\S\n]+/g, ' ')
@@ -23,8 +25,8 @@ export function fold(text: string): string {
   return text.toLowerCase().replace(/[\s./_\-‐-—]/g, '');
 }
 
-export function shorten(text: string): string {
-  return text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text;
+export function shorten(text: string, longest = LONGEST_QUOTE): string {
+  return text.length > longest ? `${text.slice(0, longest)}…` : text;
 }
 
 export function quote(text: string): string {

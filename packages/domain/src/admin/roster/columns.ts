@@ -1,7 +1,7 @@
 import type { Qualification } from '../../api/department';
 import { saysNothing, type SheetRow, shorten } from './cells';
 import { readDate } from './dates';
-import { fieldOf, speaksOfExpiry, subjectOf } from './headings';
+import { type Field, fieldOf, speaksOfExpiry, subjectOf } from './headings';
 import { saysYes } from './marks';
 import { isQualificationName } from './qualificationNames';
 import type { ColumnUse, Corrections, RosterPreview } from './schemas';
@@ -9,7 +9,7 @@ import type { ColumnUse, Corrections, RosterPreview } from './schemas';
 /** `subject` is the qualification that a card or expiry column is about, in the file's words. */
 export type Column = RosterPreview['columns'][number] & { subject: string };
 
-const CARD_DETAIL = /issue|obtain|earn|complet|since|start|number|\b(no|id|state)\b|#/i;
+const CARD_DETAIL = /issue|obtain|earn|complet|since|start|number|\b(no|id)\b|#/i;
 const CARD_NUMBER = /^((cert\w*|card|licen[cs]e) ?)?(number|no\.?|#|issued|issue date)$/i;
 
 function letterOf(index: number): string {
@@ -21,11 +21,10 @@ function isDate(cell: string): boolean {
   return Boolean(readDate(cell, 'monthFirst') ?? readDate(cell, 'dayFirst'));
 }
 
-function guessField(heading: string, headings: string[]): ColumnUse | undefined {
+function guessField(heading: string, fields: Field[]): ColumnUse | undefined {
   const field = fieldOf(heading);
   if (!field || field.use === 'list') return field?.use;
 
-  const fields = headings.flatMap((each) => fieldOf(each) ?? []);
   const has = (use: ColumnUse): boolean => fields.some((each) => each.use === use);
   const hasBetter =
     fields.some(({ use, preference }) => use === field.use && preference < field.preference) ||
@@ -52,6 +51,7 @@ export function settleColumns(
   known: Qualification[],
   corrections: Corrections['columns'] = {},
 ): Column[] {
+  const fields = headings.flatMap((heading) => fieldOf(heading) ?? []);
   const columns: Column[] = [];
   for (const [index, heading] of headings.entries()) {
     const cells = rows.map((row) => row.cells[index] ?? '').filter((cell) => !saysNothing(cell));
@@ -59,7 +59,7 @@ export function settleColumns(
 
     const place = `Column ${letterOf(index)}`;
     let subject = subjectOf(heading, known);
-    let guess = guessField(heading, headings) ?? guessCard(heading, cells, known);
+    let guess = guessField(heading, fields) ?? guessCard(heading, cells, known);
 
     // A bare "Expires" speaks of the column before it.
     if (guess === 'expiry' && !subject) {

@@ -34,13 +34,16 @@ function wordsOf(heading: string): string {
   return heading
     .slice(0, LONGEST_HEADING)
     .replace(HINT, '')
+    .replace('#', ' number ')
     .replace(/\B(?=Exp|Date|Cert|Valid|expir|EXPIR|On$)/g, ' ')
-    .replace(/[\s_()*:#?,]+/g, ' ')
+    .replace(/[\s_()*:?,]+/g, ' ')
     .trim();
 }
 
 /** The lower the `preference`, the surer the guess. */
-export function fieldOf(heading: string): { use: ColumnUse; preference: number } | undefined {
+export type Field = { use: ColumnUse; preference: number };
+
+export function fieldOf(heading: string): Field | undefined {
   const folded = fold(wordsOf(heading));
   const preference = FIELDS.findIndex(([, pattern]) => pattern.test(folded));
   const use = FIELDS[preference]?.[0];
@@ -85,6 +88,7 @@ export function likeliestRoster<Table extends { rows: SheetRow[] }>(
   tables: Table[],
 ): Table | undefined {
   const tops = tables.flatMap(({ rows }) => rows.slice(0, ROWS_SEARCHED_FOR_HEADINGS));
-  const best = findHeadingRow(tops, []);
+  const worded = tops.filter(({ cells }) => /\p{L}/u.test(cells.join()));
+  const best = findHeadingRow(worded, []);
   return best && tables.find(({ rows }) => rows.includes(best));
 }
