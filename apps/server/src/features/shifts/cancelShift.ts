@@ -1,4 +1,4 @@
-import { countOf, describeSpot } from '@rigseat/domain';
+import { describeSpot } from '@rigseat/domain';
 import type { CancelShiftQuery } from '@rigseat/domain/admin';
 
 import type { Tx } from '../../db/transaction';
@@ -9,7 +9,7 @@ import type { SpotRow } from '../spots/queries';
 import { markCancelled } from './editQueries';
 import { refuseIfWorked } from './refuseIfWorked';
 import { sendNotices } from './sendNotices';
-import { describeShift, idsInScope, lockShifts, pickShift, type WholeShift } from './wholeShifts';
+import { andLater, describeShift, idsInScope, lockShifts, pickShift } from './wholeShifts';
 
 export async function cancelShift(
   tx: Tx,
@@ -17,36 +17,29 @@ export async function cancelShift(
   shiftId: string,
   { scope, reason }: CancelShiftQuery,
 ): Promise<void> {
-  const shifts = await cancelShifts(tx, await idsInScope(tx, shiftId, scope), reason);
-  const first = describeShift(pickShift(shifts, shiftId), tx.department.timezone);
-  const later = shifts.length > 1 ? `, and ${countOf(shifts.length - 1, 'later shift')}` : '';
-  await recordHistory(tx, {
-    actorId: caller.memberId,
-    summary: `Cancelled the shift ${first}${later}`,
-    reason,
-  });
-}
-
-/** Returns the shifts as they were. */
-export async function cancelShifts(
-  tx: Tx,
-  shiftIds: string[],
-  reason?: string,
-): Promise<WholeShift[]> {
-  const shifts = await lockShifts(tx, shiftIds);
+  const { timezone } = tx.department;
+  const shifts = await lockShifts(tx, await idsInScope(tx, shiftId, scope));
+  const chosen = pickShift(shifts, shiftId);
   const spots = shifts.flatMap((shift) => shift.spots);
   await refuseIfWorked(tx, spots);
 
   await emptySpots(tx, spots);
-  await markCancelled(tx, shiftIds);
+  await markCancelled(
+    tx,
+    shifts.map(({ id }) => id),
+  );
 
   const notices = spots.map((spot) => ({
     memberId: spot.assigneeId,
     shiftId: spot.shiftId,
-    line: describeSpot(spot, tx.department.timezone),
+    line: describeSpot(spot, timezone),
   }));
   await sendNotices(tx, 'cancelled', notices, reason);
-  return shifts;
+  await recordHistory(tx, {
+    actorId: caller.memberId,
+    summary: `Cancelled the shift ${describeShift(chosen, timezone)}${andLater(shifts)}`,
+    reason,
+  });
 }
 
 export async function emptySpots(tx: Tx, spots: SpotRow[]): Promise<void> {

@@ -1,4 +1,4 @@
-import { countOf, listOf, narrowedTo, overlaps, type Shift } from '@rigseat/domain';
+import { faultyField, listOf, narrowedTo, overlaps, type Shift } from '@rigseat/domain';
 import { findHoursRefusal, type ShiftEdit, type ShiftScope } from '@rigseat/domain/admin';
 
 import type { Tx } from '../../db/transaction';
@@ -16,7 +16,14 @@ import { cancelSpots, updateShifts } from './editQueries';
 import { refuseDoubleBooking } from './refuseDoubleBooking';
 import { refuseIfWorked } from './refuseIfWorked';
 import { type SpotChange, tellThoseAffected } from './tellThoseAffected';
-import { describeShift, idsInScope, lockShifts, pickShift, type WholeShift } from './wholeShifts';
+import {
+  andLater,
+  describeShift,
+  idsInScope,
+  lockShifts,
+  pickShift,
+  type WholeShift,
+} from './wholeShifts';
 
 export async function editShift(
   tx: Tx,
@@ -36,11 +43,7 @@ export async function editShift(
     applyEdit(shift, chosen, { ...edit, station: station?.name }, timezone),
   );
   const changes = pairSpots(shifts, edited);
-  const displaced = changes.filter(({ before, after }) => !after || !overlaps(before, after));
-  await refuseIfWorked(
-    tx,
-    displaced.map(({ before }) => before),
-  );
+  await keepThePast(tx, changes);
 
   const dropped = changes.filter(({ after }) => !after).map(({ before }) => before);
   await emptySpots(tx, dropped);
@@ -67,6 +70,18 @@ function pairSpots(shifts: WholeShift[], edited: WholeShift[]): SpotChange[] {
     .map((before) => ({ before, after: kept.get(before.id) }));
 }
 
+/** Worked hours stay where they are, and nobody is given hours that are over. */
+async function keepThePast(tx: Tx, changes: SpotChange[]): Promise<void> {
+  const displaced = changes.filter(({ before, after }) => !after || !overlaps(before, after));
+  await refuseIfWorked(
+    tx,
+    displaced.map(({ before }) => before),
+  );
+  if (displaced.some(({ after }) => after?.assigneeId && after.end <= tx.now)) {
+    throw new Refused(faultyField('start', 'A shift with a crew cannot move into the past'));
+  }
+}
+
 function withNewHours({ before, after }: SpotChange): SpotRow[] {
   return after && (after.start !== before.start || after.end !== before.end) ? [after] : [];
 }
@@ -74,6 +89,5 @@ function withNewHours({ before, after }: SpotChange): SpotRow[] {
 function summarize(chosen: WholeShift, edited: WholeShift[], zone: string): string {
   const describe = (shift: WholeShift): string =>
     `${describeShift(shift, zone)} (${listOf(shift.spots.map(({ label }) => label))})`;
-  const later = edited.length > 1 ? `, and ${countOf(edited.length - 1, 'later shift')}` : '';
-  return `Changed the shift ${describe(chosen)} to ${describe(pickShift(edited, chosen.id))}${later}`;
+  return `Changed the shift ${describe(chosen)} to ${describe(pickShift(edited, chosen.id))}${andLater(edited)}`;
 }

@@ -1,4 +1,5 @@
 import {
+  countOf,
   formatDay,
   formatHours,
   groupBy,
@@ -69,4 +70,9 @@ export function seatsOf(shift: WholeShift): Map<string, [SpotRow, ...SpotRow[]]>
 /** "Thu, Jan 14, Night · Station 1, 18:00 – 06:00" */
 export function describeShift(shift: Omit<WholeShift, 'spots'>, zone: string): string {
   return `${formatDay(shift.start, zone)}, ${shift.name} · ${shift.station}, ${formatHours(shift, zone)}`;
+}
+
+/** ", and 3 later shifts", or nothing for a shift by itself. */
+export function andLater(shifts: WholeShift[]): string {
+  return shifts.length > 1 ? `, and ${countOf(shifts.length - 1, 'later shift')}` : '';
 }

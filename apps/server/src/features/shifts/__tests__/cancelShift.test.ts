@@ -31,6 +31,15 @@ test('an assignee is told of a cancellation, and why', async () => {
   ]);
 });
 
+test('a cancellation is mailed, though its shift has gone', async () => {
+  const { admin, path } = await aHeldSpot();
+  await admin.delete(path);
+
+  await world.runJobs();
+
+  expect(world.mails).toMatchObject([{ subject: 'Your shift was cancelled' }]);
+});
+
 test('the assignee of a cancelled shift is free for those hours', async () => {
   const { department, admin, member, path } = await aHeldSpot();
   const other = await department.openSpot({ station: 'Station 2' });

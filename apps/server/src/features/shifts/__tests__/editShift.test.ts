@@ -206,3 +206,14 @@ test('a shift with a clock-in cannot move to another day', async () => {
 
   expect(response.body.code).toBe('already_worked');
 });
+
+test('a shift with a crew cannot move into the past, where it would count as worked', async () => {
+  const { admin, path } = await aHeldSpot();
+
+  const response = await admin.patch(path, {
+    start: at('2026-06-12 07:00'),
+    end: at('2026-06-12 19:00'),
+  });
+
+  expect(response.body.message).toBe('A shift with a crew cannot move into the past');
+});
