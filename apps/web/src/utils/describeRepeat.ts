@@ -1,6 +1,5 @@
+import { WEEKDAYS } from '@rigseat/domain';
 import { type Repeat, ROTATION_PRESETS } from '@rigseat/domain/admin';
-
-import { WEEKDAYS } from './weekdays';
 
 export function presetNameOf(cycle: string): string | undefined {
   return ROTATION_PRESETS.find((preset) => preset.cycle === cycle)?.name;

@@ -65,7 +65,7 @@ export function CrewsSection({ spots }: { spots: Template['spots'] }): ReactNode
                   {isRotation && (
                     <NumberField
                       control={control}
-                      label="Starts after the first day by"
+                      label="Cycle starts later by"
                       name={`crews.${index}.offsetDays`}
                       unit="days"
                     />

@@ -7,25 +7,18 @@ import { IconButton } from '@/components/atoms';
 import { InlineRefusal, SectionCard } from '@/components/molecules';
 import { MonthTable } from '@/components/organisms';
 import { useToday } from '@/hooks/useToday';
-import { addMonths, dateSchema, daysBetween, formatDate, monthOf } from '@rigseat/domain';
+import { addMonths, dateSchema, formatDate, monthOf } from '@rigseat/domain';
 import {
   findRotationRefusal,
   type PatternBody,
   repeatSchema,
   type Template,
-  type Turn,
   turnsBetween,
 } from '@rigseat/domain/admin';
 
 import { toneOf } from './crews';
+import { findWarnings } from './findWarnings';
 import classes from './styles.module.css';
-
-function doOverlap(turns: Turn[], { lengthMinutes }: Template): boolean {
-  return turns.some(({ date }, index) => {
-    const next = turns[index + 1];
-    return next !== undefined && daysBetween(date, next.date) * 24 * 60 < lengthMinutes;
-  });
-}
 
 export function CyclePreview({ template }: { template: Template | undefined }): ReactNode {
   const today = useToday();
@@ -81,12 +74,11 @@ export function CyclePreview({ template }: { template: Template | undefined }): 
     >
       <MonthTable month={month}>{renderDay}</MonthTable>
       <InlineRefusal error={findRotationRefusal(pattern)} />
-      {template && doOverlap(turns, template) && (
-        <Alert color="warning" icon={<TriangleAlert />} p="sm">
-          Each of these days starts a new shift before the last one has ended. For days in a row,
-          such as 48/96, use a 24-hour template.
+      {findWarnings(pattern, turns, template).map((warning) => (
+        <Alert color="warning" icon={<TriangleAlert />} key={warning} p="sm">
+          {warning}
         </Alert>
-      )}
+      ))}
     </SectionCard>
   );
 }

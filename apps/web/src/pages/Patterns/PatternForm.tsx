@@ -16,6 +16,7 @@ import { reseat } from './crews';
 import { CrewsSection } from './CrewsSection';
 import { CyclePreview } from './CyclePreview';
 import { RepeatFields } from './RepeatFields';
+import classes from './styles.module.css';
 
 type Props = { id?: string; values: PatternBody; planning: Planning };
 
@@ -56,35 +57,33 @@ export function PatternForm({ id, values, planning: { templates, stations } }: P
       {formState.isDirty && <UnsavedGuard />}
       <SimpleGrid cols={{ base: 1, lg: 2 }}>
         <SectionCard title="What runs, and when">
-          <Fieldset disabled={!isAdmin} miw={0} variant="unstyled">
+          <Fieldset className={classes.fields} disabled={!isAdmin} variant="unstyled">
             <Stack>
-              <SimpleGrid cols={{ base: 1, xs: 2 }}>
-                <SelectField
-                  control={control}
-                  data={templates.map((each) => ({
-                    value: each.id,
-                    label: `${each.name}, ${each.startTime}, ${countOf(each.spots.length, 'spot')}`,
-                  }))}
-                  label="Template"
-                  name="templateId"
-                  onChange={chooseTemplate}
-                  placeholder="Choose"
-                />
-                <SelectField
-                  control={control}
-                  data={stations.map((each) => ({ value: each.id, label: each.name }))}
-                  label="Station"
-                  name="stationId"
-                  placeholder="Choose"
-                />
-              </SimpleGrid>
+              <SelectField
+                control={control}
+                data={templates.map((each) => ({
+                  value: each.id,
+                  label: `${each.name}, ${each.startTime}, ${countOf(each.spots.length, 'spot')}`,
+                }))}
+                label="Template"
+                name="templateId"
+                onChange={chooseTemplate}
+                placeholder="Choose"
+              />
+              <SelectField
+                control={control}
+                data={stations.map((each) => ({ value: each.id, label: each.name }))}
+                label="Station"
+                name="stationId"
+                placeholder="Choose"
+              />
               <RepeatFields />
             </Stack>
           </Fieldset>
         </SectionCard>
         <CyclePreview template={template} />
       </SimpleGrid>
-      <Fieldset disabled={!isAdmin} miw={0} variant="unstyled">
+      <Fieldset className={classes.fields} disabled={!isAdmin} variant="unstyled">
         <CrewsSection spots={template?.spots ?? []} />
       </Fieldset>
     </Form>

@@ -7,6 +7,7 @@ import { presetNameOf } from '@/utils/describeRepeat';
 import {
   type PatternBody,
   type Repeat,
+  repeatSchema,
   ROTATION_PRESETS,
   suggestOffsets,
 } from '@rigseat/domain/admin';
@@ -46,14 +47,23 @@ export function RepeatFields(): ReactNode {
       const { cycle } =
         ROTATION_PRESETS.find((preset) => preset.name === name) ?? ROTATION_PRESETS[0];
       setValue('repeat', { kind: 'rotation', cycle }, { shouldDirty: true });
-      setValue(
-        'crews',
-        suggestOffsets(cycle).map((offsetDays, index) => ({
-          ...(crews[index] ?? newCrew(index)),
-          offsetDays,
-        })),
-      );
+      shareOut(cycle);
     }
+  }
+
+  function shareOut(cycle: string): void {
+    const crews = getValues('crews');
+    const spaced = suggestOffsets(cycle).map((offsetDays, index) => ({
+      ...(crews[index] ?? newCrew(index)),
+      offsetDays,
+    }));
+    setValue('crews', spaced);
+  }
+
+  // Once a crew has members, only the admin adds, removes or moves one.
+  function followCycle(cycle: string): void {
+    const hasMembers = getValues('crews').some(({ seats }) => seats.length > 0);
+    if (!hasMembers && repeatSchema.safeParse({ kind: 'rotation', cycle }).success) shareOut(cycle);
   }
 
   return (
@@ -84,9 +94,10 @@ export function RepeatFields(): ReactNode {
         <NumberField
           control={control}
           description="2 is every other week."
-          label="Weeks between repeats"
+          label="Every"
           maw="14rem"
           name="repeat.everyWeeks"
+          unit="weeks"
         />
       )}
       {choice === CUSTOM && (
@@ -96,6 +107,7 @@ export function RepeatFields(): ReactNode {
           inputMode="numeric"
           label="Cycle"
           name="repeat.cycle"
+          onInput={({ currentTarget }) => followCycle(currentTarget.value)}
         />
       )}
     </>

@@ -16,7 +16,7 @@ function fits(member: CrewChoice, { requiredQuals }: SpotNeeds): boolean {
 }
 
 export function SeatFields({ crewIndex, spots, members }: Props): ReactNode {
-  const { department } = useSession();
+  const { department, isAdmin } = useSession();
   const { value: seats, onChange } = useController<PatternBody, `crews.${number}.seats`>({
     name: `crews.${crewIndex}.seats`,
   }).field;
@@ -36,7 +36,7 @@ export function SeatFields({ crewIndex, spots, members }: Props): ReactNode {
 
     return (
       <Select
-        clearable
+        clearable={isAdmin}
         comboboxProps={{ keepMounted: false, shadow: 'md' }}
         data={offered.map(({ id, displayName }) => ({ value: id, label: displayName }))}
         description={

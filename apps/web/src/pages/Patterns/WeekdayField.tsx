@@ -2,7 +2,7 @@ import { Checkbox, Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import { WEEKDAYS } from '@/utils/weekdays';
+import { WEEKDAYS } from '@rigseat/domain';
 import type { PatternBody } from '@rigseat/domain/admin';
 
 export function WeekdayField(): ReactNode {

@@ -18,3 +18,15 @@
   border-top-width: 6px;
   border-radius: var(--mantine-radius-md);
 }
+
+.fields {
+  min-width: 0;
+  margin: 0;
+
+  /* Officers read a pattern in these fields, so they must not fade. */
+  &:disabled input {
+    color: var(--text);
+    cursor: default;
+    opacity: 1;
+  }
+}

@@ -9,8 +9,9 @@ import { QueryView } from '@/components/templates';
 import { useSession } from '@/context/SessionContext';
 import { useShifts } from '@/hooks/shifts/useShifts';
 import { useToday } from '@/hooks/useToday';
-import { addDays, formatDate, fromWallClock, groupBy, monthOf } from '@rigseat/domain';
+import { addDays, formatDate, fromWallClock, monthOf } from '@rigseat/domain';
 
+import { byStation } from './byStation';
 import classes from './day.module.css';
 import { ScheduleFrame } from './ScheduleFrame';
 import { ShiftCard } from './ShiftCard';
@@ -31,9 +32,6 @@ export function DayView({ date }: { date: string }): ReactNode {
     (shift) => shift.date === date || (shift.date < date && shift.end > noon),
   );
   const shown = showsOnlyGaps ? ofDay.filter((shift) => gapsOf(shift).length > 0) : ofDay;
-  const byStation = [...groupBy(shown, (shift) => shift.station)].sort(([a], [b]) =>
-    a.localeCompare(b, 'en-US', { numeric: true }),
-  );
 
   const controls = (
     <>
@@ -76,7 +74,7 @@ export function DayView({ date }: { date: string }): ReactNode {
         query={shifts}
       >
         {() =>
-          byStation.map(([name, ofStation]) => (
+          byStation(shown).map(([name, ofStation]) => (
             <Stack className={classes.station} component="section" gap="xs" key={name}>
               <Title order={2}>{name}</Title>
               <div className={classes.cards}>

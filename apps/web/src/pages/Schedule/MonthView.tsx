@@ -12,25 +12,28 @@ import { useToday } from '@/hooks/useToday';
 import { addMonths, formatDate, groupBy, monthOf } from '@rigseat/domain';
 
 import { DayCell } from './DayCell';
+import { DayShifts } from './DayShifts';
 import { DaySummary } from './DaySummary';
 import classes from './month.module.css';
 import { ScheduleFrame } from './ScheduleFrame';
-import { ShiftLines } from './ShiftLines';
 import { useStationFilter } from './useStationFilter';
 
 // With more in a day, the month sums each day up and lists only its gaps.
 const MOST_SHIFTS_LISTED = 6;
+const MOST_SHIFTS_WITH_NAMES = 3;
 
 export function MonthView({ month }: { month: string }): ReactNode {
   const { isAdmin } = useSession();
   const today = useToday();
   const { station } = useStationFilter();
   const shifts = useShifts(month, station);
-  const [showsNames, setShowsNames] = useState(true);
+  const [namesChoice, setNamesChoice] = useState<boolean>();
 
   const byDate = groupBy(shifts.data ?? [], ({ date }) => date);
-  const isCrowded = [...byDate.values()].some(({ length }) => length > MOST_SHIFTS_LISTED);
-  const showsStation = new Set(shifts.data?.map((shift) => shift.station)).size > 1;
+  const shiftsADay = Math.round((shifts.data?.length ?? 0) / Math.max(byDate.size, 1));
+  const isCrowded = shiftsADay > MOST_SHIFTS_LISTED;
+  const showsNames = namesChoice ?? shiftsADay <= MOST_SHIFTS_WITH_NAMES;
+  const showsStations = new Set(shifts.data?.map((shift) => shift.station)).size > 1;
 
   function renderDay(date: string): ReactNode {
     const ofDay = byDate.get(date) ?? [];
@@ -39,14 +42,7 @@ export function MonthView({ month }: { month: string }): ReactNode {
         {isCrowded ? (
           <DaySummary shifts={ofDay} />
         ) : (
-          ofDay.map((shift) => (
-            <ShiftLines
-              key={shift.id}
-              shift={shift}
-              showsNames={showsNames}
-              showsStation={showsStation}
-            />
-          ))
+          <DayShifts shifts={ofDay} showsNames={showsNames} showsStations={showsStations} />
         )}
       </DayCell>
     );
@@ -59,7 +55,7 @@ export function MonthView({ month }: { month: string }): ReactNode {
           <Switch
             checked={showsNames}
             label="Show names"
-            onChange={({ target }) => setShowsNames(target.checked)}
+            onChange={({ target }) => setNamesChoice(target.checked)}
             visibleFrom="sm"
           />
         )

@@ -86,9 +86,10 @@ export function ScheduleFrame({
             allowDeselect={false}
             aria-label="Station to show"
             data={[{ value: '', label: 'All stations' }, ...stations.map(({ name }) => name)]}
+            flex="1 1 8rem"
+            maw="14rem"
             onChange={chooseStation}
             value={station ?? ''}
-            w="11rem"
           />
         )}
         <Group ml={{ sm: 'auto' }}>{controls}</Group>

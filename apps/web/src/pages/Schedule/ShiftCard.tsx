@@ -17,6 +17,7 @@ import { FillBar } from './FillBar';
 import { EditShiftDialog } from './ShiftDialogs';
 import { SpotLine } from './SpotLine';
 import { staffingOf } from './staffing';
+import { titleOf } from './titleOf';
 
 export function ShiftCard({ shift, date }: { shift: CrewedShift; date: string }): ReactNode {
   const { department, isAdmin } = useSession();
@@ -26,9 +27,7 @@ export function ShiftCard({ shift, date }: { shift: CrewedShift; date: string })
     <Card className={classes.card} component="article">
       <Group align="start" gap="xs" wrap="nowrap">
         <Box flex={1} miw={0}>
-          <Title order={3}>
-            {shift.crewName ? `${shift.name} · ${shift.crewName}` : shift.name}
-          </Title>
+          <Title order={3}>{titleOf(shift)}</Title>
           <Text c="quiet" size="sm">
             {shift.date !== date && `${formatDate(shift.date, 'short')}, `}
             {describeWallHours(wallHoursOf(shift, department.timezone))}

@@ -6,8 +6,9 @@ import type { Spot } from '@rigseat/domain';
 import { FillBar } from './FillBar';
 import classes from './month.module.css';
 import { gapsOf, staffingOf } from './staffing';
+import { titleOf } from './titleOf';
 
-type Props = { shift: CrewedShift; showsNames: boolean; showsStation: boolean };
+type Props = { shift: CrewedShift; showsNames: boolean };
 
 function lineOf({ assigneeName, label, flag }: Spot): string {
   if (!assigneeName) return `Open: ${label}`;
@@ -15,20 +16,17 @@ function lineOf({ assigneeName, label, flag }: Spot): string {
 }
 
 /** One shift in a day of the month. */
-export function ShiftLines({ shift, showsNames, showsStation }: Props): ReactNode {
+export function ShiftLines({ shift, showsNames }: Props): ReactNode {
   const staffing = staffingOf([shift]);
   const gaps = gapsOf(shift);
   const listed = shift.spots.filter(
     (spot) => gaps.includes(spot) || (showsNames && spot.assigneeId),
   );
-  const title = [shift.name, showsStation && shift.station, shift.crewName]
-    .filter(Boolean)
-    .join(' · ');
 
   return (
     <div>
       <div className={`${classes.heading} ${classes.detail}`}>
-        <span>{title}</span>
+        <span>{titleOf(shift)}</span>
         <span>
           {staffing.filled}/{staffing.total}
         </span>

@@ -55,6 +55,20 @@
   font-weight: 600;
 }
 
+.station {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 0.3em;
+}
+
+.stationName {
+  color: var(--quiet);
+  font-size: 0.9em;
+  font-weight: 600;
+  letter-spacing: 0.04em;
+  text-transform: uppercase;
+}
+
 .heading {
   display: grid;
   grid-template-columns: minmax(0, 1fr) auto;
@@ -98,6 +112,18 @@
     padding: 0.375rem 0.2rem;
   }
 
+  .dayHead {
+    display: contents;
+  }
+
+  .dayHead > * {
+    align-self: center;
+  }
+
+  .gapCount {
+    order: 1;
+  }
+
   .detail {
     position: absolute;
     width: 1px;
@@ -137,7 +163,7 @@
     color: var(--danger);
   }
 
-  /* Names run on, so that none is cut short and a station's month fits a page. */
+  /* Names run on, which saves paper and cuts none short. */
   .lines {
     margin: 0;
     color: var(--text);

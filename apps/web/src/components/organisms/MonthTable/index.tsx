@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { WEEKDAYS } from '@/utils/weekdays';
-import { formatDate, weeksOf } from '@rigseat/domain';
+import { formatDate, WEEKDAYS, weeksOf } from '@rigseat/domain';
 
 import classes from './styles.module.css';
 

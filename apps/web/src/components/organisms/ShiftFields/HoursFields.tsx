@@ -21,6 +21,7 @@ export function HoursFields(): ReactNode {
   const start = useField({ control, name: 'startTime' });
   const { value, ...length } = useField({ control, name: 'lengthMinutes' });
   const hours = hoursSchema.safeParse({ startTime, lengthMinutes }).data;
+  const tidyStart = (): void => start.onChange(tidyTime(startTime));
 
   return (
     <SimpleGrid cols={2}>
@@ -29,7 +30,8 @@ export function HoursFields(): ReactNode {
         description="24-hour time"
         inputMode="numeric"
         label="Starts at"
-        onBlur={() => start.onChange(tidyTime(startTime))}
+        onBlur={tidyStart}
+        onKeyDown={({ key }) => key === 'Enter' && tidyStart()}
         value={startTime}
       />
       <NumberInput

@@ -1,7 +1,7 @@
 import { Box, Button, Stack, Text } from '@mantine/core';
 import { Plus, Trash2 } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useFieldArray, useFormContext } from 'react-hook-form';
+import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 
 import { IconButton } from '@/components/atoms';
 import { SwitchField, TextField } from '@/components/molecules';
@@ -16,6 +16,7 @@ export function SpotRows(): ReactNode {
   const { department } = useSession();
   const { control, getValues, setValue } = useFormContext<TemplateBody>();
   const { fields, append, remove } = useFieldArray({ control, name: 'spots' });
+  const spots = useWatch({ control, name: 'spots' });
 
   // A new spot that is called Medic must not be open to everyone by an oversight.
   function suggestNeeds(index: number): void {
@@ -43,13 +44,14 @@ export function SpotRows(): ReactNode {
             control={control}
             name={`spots.${index}.label`}
             onBlur={() => suggestNeeds(index)}
+            onKeyDown={({ key }) => key === 'Enter' && suggestNeeds(index)}
             placeholder="Name, such as Medic"
           />
           <QualificationPicker
             aria-label={`Spot ${index + 1} qualifications`}
             control={control}
             name={`spots.${index}.requiredQuals`}
-            placeholder="Qualifications"
+            placeholder={spots[index]?.requiredQuals.length ? undefined : 'No qualification needed'}
           />
           <SwitchField
             aria-label={`Spot ${index + 1} required`}
