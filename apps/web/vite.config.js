@@ -25,6 +25,6 @@ export default defineConfig({
   server: {
     port: Number(WEB_PORT),
     strictPort: true,
-    proxy: { '^/(?!web/)': { target: SERVER_URL } },
+    proxy: { '^/(?!web/|web$|$)': { target: SERVER_URL } },
   },
 });

@@ -24,7 +24,12 @@ export function App(): ReactNode {
         <QueryClientProvider client={queryClient}>
           <RouterProvider router={router} />
         </QueryClientProvider>
-        <Notifications className="screen-only" limit={1} position="top-center" />
+        <Notifications
+          className="screen-only"
+          limit={1}
+          position="top-center"
+          style={{ pointerEvents: 'none' }}
+        />
       </LucideProvider>
     </MantineProvider>
   );

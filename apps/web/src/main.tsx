@@ -1,4 +1,9 @@
 import './securityPolicy';
+import '@fontsource/montserrat/400.css';
+import '@fontsource/montserrat/500.css';
+import '@fontsource/montserrat/600.css';
+import '@fontsource/montserrat/700.css';
+
 import './assets/theme/index.css';
 
 import { StrictMode } from 'react';

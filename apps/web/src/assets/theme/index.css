@@ -1,7 +1,3 @@
-@import '@fontsource/montserrat/400.css';
-@import '@fontsource/montserrat/500.css';
-@import '@fontsource/montserrat/600.css';
-@import '@fontsource/montserrat/700.css';
 @import '@mantine/core/styles.layer.css';
 @import '@mantine/notifications/styles.layer.css';
 @import './palette.css';

@@ -1,7 +1,6 @@
-export { Form } from './Form';
+export { Form, type FormProps } from './Form';
 export { FormDialog } from './FormDialog';
 export { InviteAllDialog } from './InviteAllDialog';
-export { MemberPicker } from './MemberPicker';
 export { MonthTable } from './MonthTable';
 export { type Column, PagedTable } from './PagedTable';
 export { Pager } from './PagedTable/Pager';

@@ -4,10 +4,11 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { InlineRefusal, TextField } from '@/components/molecules';
-import { Form } from '@/components/organisms';
 import { AccountLayout } from '@/components/templates';
 import { useResendCode, useVerifyCode } from '@/hooks/account/useSignIn';
 import { codeBodySchema, type CodeRequired } from '@rigseat/domain';
+
+import { AccountForm } from './AccountForm';
 
 type Props = {
   email: string;
@@ -31,16 +32,7 @@ export function CodeStep({ email, challengeId, onResent, onBack, onSignedIn }: P
       footer="Officers and admins sign in with two steps."
       title="Check your e-mail"
     >
-      <Form
-        actions={
-          <Button loading={verify.isPending} type="submit">
-            Verify
-          </Button>
-        }
-        form={form}
-        onDone={onSignedIn}
-        write={verify}
-      >
+      <AccountForm form={form} onDone={onSignedIn} submitLabel="Verify" write={verify}>
         <TextField
           autoComplete="one-time-code"
           autoFocus
@@ -49,7 +41,7 @@ export function CodeStep({ email, challengeId, onResent, onBack, onSignedIn }: P
           label="Code"
           name="code"
         />
-      </Form>
+      </AccountForm>
       <InlineRefusal error={resend.error} />
       <Group gap={0} justify="space-between">
         <Button onClick={onBack} px="sm" variant="subtle">

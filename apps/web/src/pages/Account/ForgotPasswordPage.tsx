@@ -1,14 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { LinkButton } from '@/components/atoms';
 import { TextField } from '@/components/molecules';
-import { Form } from '@/components/organisms';
 import { AccountLayout } from '@/components/templates';
 import { useAskForReset } from '@/hooks/account/usePasswordReset';
 import { forgotPasswordBodySchema } from '@rigseat/domain';
+
+import { AccountForm } from './AccountForm';
 
 export function ForgotPasswordPage(): ReactNode {
   const ask = useAskForReset();
@@ -39,15 +39,7 @@ export function ForgotPasswordPage(): ReactNode {
       description="We'll mail you a link to choose a new one."
       title="Forgot your password?"
     >
-      <Form
-        actions={
-          <Button loading={ask.isPending} type="submit">
-            Send the link
-          </Button>
-        }
-        form={form}
-        write={ask}
-      >
+      <AccountForm form={form} submitLabel="Send the link" write={ask}>
         <TextField
           autoComplete="username"
           control={form.control}
@@ -55,7 +47,7 @@ export function ForgotPasswordPage(): ReactNode {
           name="email"
           type="email"
         />
-      </Form>
+      </AccountForm>
       {wayBack}
     </AccountLayout>
   );

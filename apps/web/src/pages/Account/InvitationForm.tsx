@@ -1,12 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Button, TextInput } from '@mantine/core';
+import { TextInput } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useNavigate } from 'react-router';
 
 import { LinkButton } from '@/components/atoms';
 import { PasswordField } from '@/components/molecules';
-import { Form } from '@/components/organisms';
 import { AccountLayout } from '@/components/templates';
 import { useAcceptInvitation } from '@/hooks/account/useInvitation';
 import { useSignIn } from '@/hooks/account/useSignIn';
@@ -17,6 +16,7 @@ import {
   type WebLoginAnswer,
 } from '@rigseat/domain/admin';
 
+import { AccountForm } from './AccountForm';
 import { PhoneSteps } from './PhoneSteps';
 
 type Props = { invitation: Invitation; token: string };
@@ -69,15 +69,11 @@ export function InvitationForm({ invitation, token }: Props): ReactNode {
       description={`Welcome, ${displayName}. Your department runs its shifts on Rigseat.`}
       title={`Join ${departmentName}`}
     >
-      <Form
-        actions={
-          <Button loading={accept.isPending || accept.isSuccess} type="submit">
-            Accept invitation
-          </Button>
-        }
+      <AccountForm
         form={form}
         onDone={goOn}
-        write={accept}
+        submitLabel="Accept invitation"
+        write={{ ...accept, isPending: accept.isPending || signIn.isPending }}
       >
         <TextInput autoComplete="username" label="E-mail" readOnly value={email} variant="filled" />
         <PasswordField
@@ -85,7 +81,7 @@ export function InvitationForm({ invitation, token }: Props): ReactNode {
           control={form.control}
           name="password"
         />
-      </Form>
+      </AccountForm>
       {hasAccount && (
         <LinkButton to="/forgot-password" variant="subtle">
           Forgot password?

@@ -1,15 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { LinkButton } from '@/components/atoms';
 import { PasswordField, TextField } from '@/components/molecules';
-import { Form } from '@/components/organisms';
 import { AccountLayout } from '@/components/templates';
 import { useSignIn } from '@/hooks/account/useSignIn';
 import { loginBodySchema } from '@rigseat/domain';
 import type { WebLoginAnswer } from '@rigseat/domain/admin';
+
+import { AccountForm } from './AccountForm';
 
 type Props = {
   email: string;
@@ -31,16 +31,7 @@ export function PasswordStep({ email, onChallenge, onSignedIn }: Props): ReactNo
 
   return (
     <AccountLayout footer="New here? Your department sends the invitation." title="Sign in">
-      <Form
-        actions={
-          <Button loading={signIn.isPending} type="submit">
-            Sign in
-          </Button>
-        }
-        form={form}
-        onDone={goOn}
-        write={signIn}
-      >
+      <AccountForm form={form} onDone={goOn} submitLabel="Sign in" write={signIn}>
         <TextField
           autoComplete="username"
           control={form.control}
@@ -55,7 +46,7 @@ export function PasswordStep({ email, onChallenge, onSignedIn }: Props): ReactNo
           label="Password"
           name="password"
         />
-      </Form>
+      </AccountForm>
       <LinkButton to="/forgot-password" variant="subtle">
         Forgot password?
       </LinkButton>

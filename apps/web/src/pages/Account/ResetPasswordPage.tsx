@@ -1,17 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSearchParams } from 'react-router';
 
 import { LinkButton } from '@/components/atoms';
 import { PasswordField } from '@/components/molecules';
-import { Form } from '@/components/organisms';
 import { AccountLayout } from '@/components/templates';
 import { refusalCodeOf } from '@/data/client';
 import { useResetPassword } from '@/hooks/account/usePasswordReset';
 import { LIMITS } from '@rigseat/domain';
 import { resetPasswordBodySchema } from '@rigseat/domain/admin';
+
+import { AccountForm } from './AccountForm';
 
 export function ResetPasswordPage(): ReactNode {
   const [params] = useSearchParams();
@@ -42,15 +42,7 @@ export function ResetPasswordPage(): ReactNode {
 
   return (
     <AccountLayout description="It signs you out everywhere else." title="Choose a new password">
-      <Form
-        actions={
-          <Button loading={reset.isPending} type="submit">
-            Change password
-          </Button>
-        }
-        form={form}
-        write={reset}
-      >
+      <AccountForm form={form} submitLabel="Change password" write={reset}>
         <PasswordField
           autoComplete="new-password"
           control={form.control}
@@ -58,7 +50,7 @@ export function ResetPasswordPage(): ReactNode {
           label="New password"
           name="password"
         />
-      </Form>
+      </AccountForm>
     </AccountLayout>
   );
 }

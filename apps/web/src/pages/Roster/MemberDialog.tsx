@@ -43,7 +43,7 @@ export function MemberDialog({ member, onClose }: Props): ReactNode {
   const { department } = useSession();
   const save = useSaveMember(member?.id);
   const form = useForm<MemberBody>({
-    resolver: zodResolver(memberBodySchema),
+    resolver: zodResolver(memberBodySchema.omit({ active: true })),
     defaultValues: member ?? NEW_MEMBER,
   });
   const { control } = form;

@@ -21,7 +21,7 @@ export function SetUpBanner(): ReactNode {
         Only admins can sign in until you enable the department.
       </Text>
       <LinkButton px="sm" rightSection={<ArrowRight size={16} />} to="/checklist" variant="subtle">
-        Next step
+        Open the checklist
       </LinkButton>
     </Group>
   );

@@ -45,7 +45,7 @@
   text-decoration: none;
 
   @media (pointer: fine) {
-    min-height: 2.375rem;
+    min-height: clamp(1.875rem, 4.5dvh, 2.375rem);
   }
 
   & svg {
