@@ -1,9 +1,10 @@
 // Builds what a test starts from, through the same calls that the apps make.
 import { randomUUID } from 'node:crypto';
 
+import { createDepartment } from './operator';
+
 export const PASSWORD = 'ladder company 9';
 
-const NAME = 'Alder Creek Fire';
 const HOUR = 3_600_000;
 
 export const addressFor = (name) => `${name}.${randomUUID().slice(0, 8)}@example.org`;
@@ -28,7 +29,7 @@ function callerWith(rigseat, headers = {}) {
 }
 
 /** Signs in as the phone does. */
-export async function signedInCaller(rigseat, email, departmentName = NAME) {
+export async function signedInCaller(rigseat, email, departmentName) {
   const anyone = callerWith(rigseat);
   const login = await anyone.post('/auth/login', { email, password: PASSWORD });
   const { token } = login.token
@@ -47,13 +48,11 @@ async function join(rigseat, email, departmentName) {
   return signedInCaller(rigseat, email, departmentName);
 }
 
-export async function aDepartment(rigseat, { name = NAME, email = addressFor('chief') } = {}) {
-  await rigseat.createDepartment({
-    name,
-    timezone: 'America/Chicago',
-    'admin-name': 'Dana Whitfield',
-    'admin-email': email,
-  });
+export async function aDepartment(
+  rigseat,
+  { name = 'Alder Creek Fire', email = addressFor('chief') } = {},
+) {
+  await createDepartment(rigseat, name, email);
   const admin = await join(rigseat, email, name);
   await admin.patch('/department', { enabled: true });
 

@@ -1,9 +1,8 @@
 import { expect } from '@playwright/test';
-import { execFile, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { promisify } from 'node:util';
 
 import { copyDatabase, databaseUrl, dropDatabase } from '../../apps/server/dev/databases';
 import { listenForMail } from '../../apps/server/test/listenForMail';
@@ -35,14 +34,6 @@ export async function withProduction(work) {
     PORT: String(port),
   };
 
-  function createDepartment(options) {
-    const flags = Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
-    return promisify(execFile)('npm', ['run', 'department:create', '--', ...flags], {
-      cwd: ROOT,
-      env,
-    });
-  }
-
   const server = spawn(process.execPath, ['apps/server/dist/main.js'], {
     cwd: ROOT,
     env,
@@ -51,7 +42,7 @@ export async function withProduction(work) {
   const exited = once(server, 'exit');
   try {
     await expect(() => fetch(`${url}/health`)).toPass({ timeout: 30_000, intervals: [100] });
-    await work({ url, inbox: inboxOf(smtp.mails), createDepartment });
+    await work({ url, env, inbox: inboxOf(smtp.mails) });
   } finally {
     server.kill();
     await exited;

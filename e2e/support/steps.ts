@@ -1,4 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 import { PASSWORD } from './department';
@@ -52,17 +51,7 @@ export async function openAs(page, person, address) {
   await page.goto(address);
 }
 
-/** What axe finds serious or critical, once the page has loaded. */
-export async function seriousFaults(page) {
-  await expect(heading(page)).toBeVisible();
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'], preload: false })
-    .analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) =>
-      nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
-    );
+export function uploadRoster(page, lines) {
+  const file = { name: 'roster.csv', mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) };
+  return page.getByLabel('Roster file').setInputFiles(file);
 }
