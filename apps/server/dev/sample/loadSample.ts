@@ -10,6 +10,7 @@ import type { Services } from '../../src/services';
 import { insertAccount, insertMember } from '../builders';
 import { LOGINS, PASSWORD } from './logins';
 import { addPastDuty } from './pastDuty';
+import { addPatterns } from './patterns';
 import { addRoster } from './roster';
 import { addSchedule } from './schedule';
 import { addStories } from './stories';
@@ -39,6 +40,7 @@ export async function loadSample({ db, clock }: Pick<Services, 'db' | 'clock'>):
 
     const { scheduleVersion, ...department } = await enterDepartment(transaction, departmentId);
     const tx = { db: transaction, department, scheduleVersion, now: clock.now() };
+    await addPatterns(tx, await callerNamed(tx, 'dana'), today);
     await addSchedule(tx, today);
     await addStories(tx, (firstName) => callerNamed(tx, firstName));
     await addPastDuty(tx, (await callerNamed(tx, 'nell')).memberId);

@@ -46,6 +46,7 @@ export async function addRoster(
       ]);
       const certifications = Object.fromEntries(expiries);
       if (firstName === 'nell') certifications.emt = addDays(today, 21);
+      if (firstName === 'cal') certifications.medic = addDays(today, 8);
 
       await insertMember(db, {
         departmentId,

@@ -17,7 +17,7 @@ const emt = { label: 'EMT', requiredQuals: ['emt'], required: true };
 const medic = { label: 'Medic', requiredQuals: ['medic'], required: true };
 const onCall = { label: 'On call', requiredQuals: [], required: false };
 
-function shiftsOn(date: string, zone: string): ShiftPlan[] {
+export function shiftsOn(date: string, zone: string): ShiftPlan[] {
   const evening = fromWallClock(date, '18:00', zone);
   const day = {
     name: 'Day',

@@ -7,6 +7,7 @@ import type { Caller } from '../../src/features/sessions/authenticate';
 import { changeAssignees } from '../../src/features/spots/changeAssignees';
 import { listSpotsDuring, listSpotsHeldBy, type SpotRow } from '../../src/features/spots/queries';
 import { signUp } from '../../src/features/spots/signUp';
+import { addTimeAway } from '../../src/features/timeAway/timeAway';
 import { offerSpot } from '../../src/features/trades/offerSpot';
 import { pickUp } from '../../src/features/trades/pickUp';
 
@@ -54,8 +55,7 @@ export async function addStories(
   // Two offers, a trade that waits for an officer, and a swap that waits for Nell.
   await offerSpot(tx, theo, { spotId: (await seat(tx, theo, 'Firefighter + EMT', 3)).id });
   await offerSpot(tx, rosa, { spotId: (await seat(tx, rosa, 'Engineer', 9)).id });
-  await seat(tx, dee, 'EMT', 5);
-  const waiting = await offerSpot(tx, wes, { spotId: (await seat(tx, wes, 'EMT', 5)).id });
+  const waiting = await offerSpot(tx, wes, { spotId: (await seatInPlaceOf(tx, wes, dee, 5)).id });
   await pickUp(tx, dee, waiting.id);
   await offerSpot(tx, theo, {
     returnSpotId: (await seatInPlaceOf(tx, nell, theo, 12)).id,
@@ -68,12 +68,17 @@ export async function addStories(
 
   // Cal's card turns out to expire before a shift that he holds.
   await seat(tx, cal, 'Medic', 11);
-  await tx.db
-    .updateTable('certifications')
-    .set({ expiresOn: addDays(localDate(tx.now, tx.department.timezone), 8) })
-    .where((where) => where.and({ memberId: cal.memberId, qualification: 'medic' }))
-    .execute();
   await reviewAssignments(tx, [cal.memberId]);
+
+  // Dee is out of town for a few days, and Nell has a class on Tuesday evenings.
+  const today = localDate(tx.now, tx.department.timezone);
+  await addTimeAway(tx, dee, { kind: 'dates', firstDay: today, lastDay: addDays(today, 3) });
+  await addTimeAway(tx, nell, {
+    kind: 'weekly',
+    weekdays: [2],
+    startTime: '18:00',
+    endTime: '21:00',
+  });
 }
 
 /** An EMT spot for `member`, at hours when `other` is free. */
