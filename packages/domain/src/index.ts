@@ -43,6 +43,8 @@ export * from './time/calendar';
 export * from './time/format';
 export * from './time/hours';
 export * from './time/instant';
+export * from './time/remember';
+export * from './time/weekdays';
 export * from './time/weeks';
 export * from './time/zone';
 export * from './wording';

@@ -24,6 +24,7 @@ async function openHelpRequest() {
   const spot = await department.spot({ label: 'Driver' });
   await admin.post(`/spots/${spot.id}/help`);
   await openApp(member);
+  await screen.findByLabelText(/^Saturday 12, Day/);
   await openTab('Alerts, 1 waiting');
   return { admin, spot };
 }
@@ -132,14 +133,14 @@ describe('Settings', () => {
     await waitFor(async () => expect(await member.get('/me/prefs')).toMatchObject(changed));
   });
 
-  test('a switch that could not be saved moves back and says so', async () => {
+  test('a choice that could not be saved moves back and says so', async () => {
     const { phone } = await openSettings();
     phone.network.failNext('PUT /me/prefs');
 
-    await switchOff('Open spots by push');
+    await tap('1 hour', { role: 'radio' });
 
     expect(await screen.findByText(/^Can't reach Rigseat/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Open spots by push')).toBeChecked();
+    expect(await screen.findByRole('radio', { name: '12 hours' })).toBeChecked();
   });
 
   test('a refused permission shows "Push off — e-mail only"', async () => {

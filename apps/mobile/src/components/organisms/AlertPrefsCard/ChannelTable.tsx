@@ -18,7 +18,7 @@ export function ChannelTable({ prefs, isPushOff, onChange }: Props): ReactNode {
 
   return (
     <View>
-      <Row aria-hidden style={styles.head}>
+      <Row aria-hidden gap="xxs" style={styles.head}>
         {['Push', 'E-mail'].map((channel) => (
           <View key={channel} style={styles.cell}>
             <AppText maxFontSizeMultiplier={TIGHT_FONT_SCALE} tone="quiet" variant="caption">
@@ -28,26 +28,28 @@ export function ChannelTable({ prefs, isPushOff, onChange }: Props): ReactNode {
         ))}
       </Row>
       {kinds.map(({ label, push, email }) => (
-        <Row key={label} style={styles.row}>
+        <Row gap="xxs" key={label} style={styles.row} wrap>
           <AppText style={styles.label} variant="label">
             {label}
           </AppText>
-          <View style={styles.cell}>
-            <Toggle
-              disabled={isOffline || isPushOff}
-              label={`${label} by push`}
-              onChange={(isOn) => onChange({ ...prefs, [push]: isOn })}
-              value={prefs[push] && !isPushOff}
-            />
-          </View>
-          <View style={styles.cell}>
-            <Toggle
-              disabled={isOffline}
-              label={`${label} by e-mail`}
-              onChange={(isOn) => onChange({ ...prefs, [email]: isOn })}
-              value={prefs[email]}
-            />
-          </View>
+          <Row gap="xxs">
+            <View style={styles.cell}>
+              <Toggle
+                disabled={isOffline || isPushOff}
+                label={`${label} by push`}
+                onChange={(isOn) => onChange({ ...prefs, [push]: isOn })}
+                value={prefs[push] && !isPushOff}
+              />
+            </View>
+            <View style={styles.cell}>
+              <Toggle
+                disabled={isOffline}
+                label={`${label} by e-mail`}
+                onChange={(isOn) => onChange({ ...prefs, [email]: isOn })}
+                value={prefs[email]}
+              />
+            </View>
+          </Row>
         </Row>
       ))}
     </View>
@@ -56,8 +58,8 @@ export function ChannelTable({ prefs, isPushOff, onChange }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   head: { justifyContent: 'flex-end' },
-  row: { minHeight: size.target },
-  label: { flex: 1 },
+  row: { minHeight: size.target, alignContent: 'center', justifyContent: 'flex-end' },
+  label: { flexGrow: 1 },
   // The widest switch, that of iOS 26, takes 63 points.
   cell: { width: 64, flexDirection: 'row', justifyContent: 'center' },
 });

@@ -5,7 +5,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { radius, size, space } from '@/assets/theme';
 import { AppText, Row } from '@/components/atoms';
 import { useColors } from '@/context/ThemeContext';
-import { WEEKDAYS } from '@/utils/timeAway';
+import { WEEKDAYS } from '@rigseat/domain';
 
 type Props = { value: number[]; onChange: (weekdays: number[]) => void };
 
@@ -15,13 +15,13 @@ export function WeekdayPicker({ value, onChange }: Props): ReactNode {
 
   return (
     <Row wrap>
-      {WEEKDAYS.map(({ number, name, shortName }) => {
+      {WEEKDAYS.map(({ number, name, fullName }) => {
         const isChosen = value.includes(number);
         const toggled = isChosen ? value.filter((each) => each !== number) : [...value, number];
         return (
           <TouchableRipple
             aria-checked={isChosen}
-            aria-label={name}
+            aria-label={fullName}
             borderless
             key={number}
             onPress={() => onChange(toggled)}
@@ -29,7 +29,7 @@ export function WeekdayPicker({ value, onChange }: Props): ReactNode {
             style={[styles.day, { borderColor: colors.fieldLine }, isChosen && chosenLook]}
           >
             <AppText centered tone={isChosen ? 'onFill' : 'quiet'} variant="strong">
-              {shortName}
+              {name}
             </AppText>
           </TouchableRipple>
         );
