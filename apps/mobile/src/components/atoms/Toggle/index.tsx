@@ -17,7 +17,8 @@ export function Toggle({ label, value, onChange, disabled }: Props): ReactNode {
 
   return (
     <Switch
-      aria-label={label}
+      // A native switch ignores aria-label.
+      accessibilityLabel={label}
       color={colors.onFill}
       disabled={disabled}
       hitSlop={space.md}
