@@ -24,7 +24,7 @@ export function SplitRow({
   subtitle,
   opens,
   trailing,
-  textWidth = 80,
+  textWidth = 72,
 }: Props): ReactNode {
   const { fontScale } = useWindowDimensions();
   const flexBasis = size.avatar + space.md + textWidth * fontScale;
