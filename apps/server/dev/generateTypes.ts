@@ -23,6 +23,7 @@ const scheduledSpotColumns = {
   is_home_shift: 'boolean',
   station: 'string',
   has_report: 'boolean',
+  has_live_trade: 'boolean',
 };
 
 const columns = {

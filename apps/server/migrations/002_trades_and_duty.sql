@@ -102,10 +102,13 @@ select
   stations.name as station,
   clock_ins.at as clocked_in_at,
   coalesce(clock_ins.corrected_end_at, shift_reports.end_at) as ended_at,
-  shift_reports.id is not null as has_report
+  shift_reports.id is not null as has_report,
+  exists (select from trades where spot_id = spots.id and state in ('offered', 'pending')) as has_live_trade
 from spots
-join shifts on shifts.id = spots.shift_id
-join stations on stations.id = shifts.station_id
+-- Every spot has a shift and a station. As left joins, they are not where the planner starts
+-- unless a query asks about them.
+left join shifts on shifts.id = spots.shift_id
+left join stations on stations.id = shifts.station_id
 left join members on members.id = spots.assignee_id
 left join clock_ins on clock_ins.spot_id = spots.id and clock_ins.member_id = spots.assignee_id
 left join shift_reports on shift_reports.spot_id = spots.id and shift_reports.member_id = spots.assignee_id

@@ -1,4 +1,3 @@
-import compression from 'compression';
 import cookieParser from 'cookie-parser';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
@@ -6,6 +5,7 @@ import helmet from 'helmet';
 import { notFound } from '@rigseat/domain';
 
 import { answerError } from './http/answerError';
+import { compress } from './http/compress';
 import { logRequests } from './http/logRequests';
 import { mountRoutes } from './http/mountRoutes';
 import { serveWebsite } from './http/serveWebsite';
@@ -17,7 +17,7 @@ import type { Services } from './services';
 export function buildApp(services: Services, websiteDirectory?: string): Express {
   const app = express();
   app.set('trust proxy', services.trustProxy ?? 0);
-  app.use(logRequests(services.logger), helmet(), compression(), cookieParser());
+  app.use(logRequests(services.logger), helmet(), compress(), cookieParser());
   mountRoutes(app, services, routes);
   if (websiteDirectory) app.use(serveWebsite(websiteDirectory));
   app.use(() => {

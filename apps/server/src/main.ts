@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { destination } from 'pino';
 
 import { buildApp } from './app';
 import { systemClock } from './clock';
@@ -14,11 +15,13 @@ import { startServer } from './startServer';
 const MIGRATIONS = fileURLToPath(new URL('../migrations', import.meta.url));
 const WEBSITE = fileURLToPath(new URL('../../web/dist', import.meta.url));
 const LONGEST_STOP_MS = 25_000;
+// pino writes out the last batch when the process exits.
+const LOG_IN_BATCHES = { sync: false, minLength: 4096, periodicFlush: 100 };
 
 async function serve(): Promise<void> {
   const settings = readSettings(process.env);
   const { databaseUrl, sessionSecret, publicUrl, trustProxy, host, port } = settings;
-  const logger = createLogger('info');
+  const logger = createLogger('info', destination(LOG_IN_BATCHES));
   const core = {
     ...(await openDatabase(databaseUrl, MIGRATIONS, logger)),
     logger,

@@ -2,7 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
-import { toInstant } from '@rigseat/domain';
+import { remember, toInstant } from '@rigseat/domain';
 
 import { withPreparedStatements } from './preparedStatements';
 import type { DB } from './tables';
@@ -11,17 +11,25 @@ export type Db = Kysely<DB>;
 
 const { builtins } = pg.types;
 const types = new pg.TypeOverrides();
-types.setTypeParser(builtins.TIMESTAMPTZ, toInstant);
+types.setTypeParser(
+  builtins.TIMESTAMPTZ,
+  remember((text: string) => toInstant(text)),
+);
 // Left to itself, pg turns a date into local midnight, which can move an expiry by a day.
 types.setTypeParser(builtins.DATE, String);
 types.setTypeParser(builtins.INT8, Number);
 types.setTypeParser(builtins.NUMERIC, Number);
 
-export function connect(databaseUrl: string, logger: Logger): { db: Db; pool: pg.Pool } {
+export function connect(
+  databaseUrl: string,
+  logger: Logger,
+  options: pg.PoolConfig = {},
+): { db: Db; pool: pg.Pool } {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: 20,
     connectionTimeoutMillis: 3000,
+    ...options,
   });
 
   // Without listeners, a dropped connection would end the process.

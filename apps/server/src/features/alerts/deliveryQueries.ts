@@ -26,6 +26,7 @@ export type Delivery = Omit<Prefs, 'leadHours'> & {
 
 /** Leaves out removed members and, until the department is enabled, all but its admins. */
 async function listDeliveries(tx: Tx, condition: RawBuilder<unknown>): Promise<Delivery[]> {
+  // Every alert has a member. The left join makes the planner start from the alerts.
   const { rows } = await sql<Delivery>`
     select
       alerts.id, type, title, body, shift_id, event_key, created_at, member_id,
@@ -37,7 +38,7 @@ async function listDeliveries(tx: Tx, condition: RawBuilder<unknown>): Promise<D
           and starts_at = alerts.starts_at and alerts.starts_at > ${tx.now}
       ) as is_still_ahead
     from alerts
-    join members on members.id = alerts.member_id
+    left join members on members.id = alerts.member_id
     where ${condition} and removed_at is null and (${tx.department.enabled} or role = 'admin')
     order by alerts.position desc
   `.execute(tx.db);

@@ -2,25 +2,32 @@ import { addTime, DAY, type Gap, spanOf, timeBetween, vacated } from '@rigseat/d
 
 import type { Tx } from '../../db/transaction';
 import { canBeAsked, loadCandidates } from '../eligibility/candidates';
-import { listSpotsDuring } from '../spots/queries';
+import { listGapSpotsDuring, type SpotRow } from '../spots/queries';
 import { summarize } from '../spots/summarize';
+import { listBestQualifiedIds } from './queries';
 
 const LOOK_AHEAD = 14 * DAY;
+const ASKED_FIRST = 20;
 
 export async function listGaps(tx: Tx): Promise<Gap[]> {
-  const spots = (await listSpotsDuring(tx, { start: tx.now, end: addTime(tx.now, LOOK_AHEAD) }))
+  const spots = (await listGapSpotsDuring(tx, { start: tx.now, end: addTime(tx.now, LOOK_AHEAD) }))
     .filter((spot) => tx.now < spot.end)
-    .filter((spot) => spot.flag !== null || (spot.required && spot.assigneeId === null))
     .sort((a, b) => timeBetween(b.start, a.start));
-  if (!spots[0]) return [];
 
-  const roster = await loadCandidates(tx, spots.reduce(spanOf, spots[0]));
-  return spots.map(({ flag, assigneeName, ...spot }) => {
-    const open = vacated(spot);
-    return {
-      spot: summarize(spot),
-      flagged: flag && assigneeName ? { displayName: assigneeName, reason: flag } : null,
-      nobodyFree: !roster.some((candidate) => canBeAsked(tx, candidate, open)),
-    };
-  });
+  // A few members settle nearly every gap, so the whole roster is read only for those left over.
+  const leftOver = await keepUncovered(tx, spots, await listBestQualifiedIds(tx, ASKED_FIRST));
+  const uncoveredIds = new Set((await keepUncovered(tx, leftOver)).map(({ id }) => id));
+
+  return spots.map(({ flag, assigneeName, ...spot }) => ({
+    spot: summarize(spot),
+    flagged: flag && assigneeName ? { displayName: assigneeName, reason: flag } : null,
+    nobodyFree: uncoveredIds.has(spot.id),
+  }));
+}
+
+/** The spots that none of these members, or else nobody on the roster, can be asked to take. */
+async function keepUncovered(tx: Tx, spots: SpotRow[], memberIds?: string[]): Promise<SpotRow[]> {
+  if (!spots[0]) return [];
+  const members = await loadCandidates(tx, spots.reduce(spanOf, spots[0]), memberIds);
+  return spots.map(vacated).filter((open) => !members.some((each) => canBeAsked(tx, each, open)));
 }

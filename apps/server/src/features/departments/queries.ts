@@ -4,6 +4,7 @@ import type { Department } from '@rigseat/domain';
 import type { Checklist, DepartmentChanges } from '@rigseat/domain/admin';
 
 import type { Db } from '../../db/connect';
+import { planForLookUps } from '../../db/planning';
 import type { Tx } from '../../db/transaction';
 
 const FIRST_QUALIFICATIONS = [
@@ -51,7 +52,8 @@ export async function enterDepartment(
       concat(
         set_config('rigseat.department_id', departments.id::text, true),
         set_config('rigseat.account_id', ${accountId}, true),
-        set_config('role', 'rigseat_app', true)
+        set_config('role', 'rigseat_app', true),
+        ${planForLookUps}
       ) as walls
     from departments
     join schedule_versions on schedule_versions.department_id = departments.id

@@ -19,7 +19,7 @@ import type { Tx } from '../../db/transaction';
 import type { Caller } from '../sessions/authenticate';
 import type { SpotRow } from '../spots/queries';
 import { summarize } from '../spots/summarize';
-import { listLiveTradesOn } from '../trades/queries';
+import { listLiveOffersOf } from '../trades/queries';
 import { listSpotsEndedBy, listSpotsEndingAfter } from './queries';
 
 const PAGE_SIZE = 30;
@@ -58,10 +58,7 @@ export async function readMonthHours(tx: Tx, caller: Caller): Promise<MonthHours
 
 async function presentAssignments(tx: Tx, spots: SpotRow[]): Promise<Assignment[]> {
   const offers = new Map<string, Assignment['offer']>();
-  for (const trade of await listLiveTradesOn(
-    tx,
-    spots.map(({ id }) => id),
-  )) {
+  for (const trade of await listLiveOffersOf(tx, spots)) {
     const state = stateAt(trade, tx.now);
     if (isLive(state)) offers.set(trade.spotId, { tradeId: trade.id, state });
   }

@@ -24,10 +24,8 @@ export async function loadCandidates(
   memberIds?: string[],
 ): Promise<RosterCandidate[]> {
   const rows = await listCandidateRows(tx, hoursThatMatter(hours, tx.department), memberIds);
-  return rows.map((row) => ({
-    ...row,
-    credentials: credentialsOf(row, tx.department.qualifications),
-  }));
+  const { qualifications } = tx.department;
+  return rows.map((row) => Object.assign(row, { credentials: credentialsOf(row, qualifications) }));
 }
 
 export async function loadCandidate(

@@ -1,7 +1,7 @@
-import { canBeOverridden, leaving, type Reader, spanOf, vacated } from '@rigseat/domain';
+import { findRefusal, leaving, type Reader, spanOf, vacated } from '@rigseat/domain';
 
 import type { Tx } from '../../db/transaction';
-import { loadCandidates, refusalFor, type RosterCandidate } from '../eligibility/candidates';
+import { loadCandidates, type RosterCandidate } from '../eligibility/candidates';
 import { listSpotsHeldBy, lockPeopleThenSpots, type SpotRow } from '../spots/queries';
 import { alertNewFlags, type NewFlag } from './alertNewFlags';
 import { updateFlags } from './queries';
@@ -48,6 +48,9 @@ export async function reviewAssignments(tx: Tx, memberIds: string[]): Promise<vo
 
 // An officer may have let them past an hour limit, so those raise no flag.
 function findFlag(tx: Tx, assignee: RosterCandidate, spot: SpotRow, reader: Reader): string | null {
-  const refusal = refusalFor(tx, leaving(assignee, spot.id), vacated(spot), reader);
-  return refusal && !canBeOverridden(refusal) ? refusal.message : null;
+  const rules = { ...tx.department, maxConsecutiveHours: null };
+  const candidate = leaving(assignee, spot.id);
+  return (
+    findRefusal({ candidate, spot: vacated(spot), rules, now: tx.now, reader })?.message ?? null
+  );
 }

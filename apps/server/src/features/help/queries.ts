@@ -5,7 +5,7 @@ import { addTime, DAY, type Instant, type SpotSummary } from '@rigseat/domain';
 import { anyOf } from '../../db/anyOf';
 import type { HelpRequests } from '../../db/tables';
 import type { Tx } from '../../db/transaction';
-import type { SpotRow } from '../spots/queries';
+import { LONGEST_SHIFT, type SpotRow } from '../spots/queries';
 
 const RECENT = 30 * DAY;
 
@@ -56,13 +56,18 @@ type Contact = { id: string; displayName: string; phone: string | null; recentHo
 export async function listContacts(tx: Tx, memberIds: string[]): Promise<Contact[]> {
   const since = addTime(tx.now, -RECENT);
   const { rows } = await sql<Contact>`
+    with home_shifts as (
+      select id from shifts
+      where is_home_shift and starts_at between ${addTime(since, -LONGEST_SHIFT)} and ${tx.now}
+    )
     select id, display_name, phone, (
       select coalesce(round(extract(epoch from
         sum(least(spots.ends_at, ${tx.now}) - greatest(spots.starts_at, ${since}))
       ) / 3600, 1), 0)
       from spots
-      join shifts on shifts.id = spots.shift_id and not is_home_shift
-      where assignee_id = members.id and spots.ends_at > ${since} and spots.starts_at < ${tx.now}
+      where assignee_id = members.id and spots.starts_at < ${tx.now}
+        and spots.ends_at > ${since} and spots.ends_at < ${addTime(tx.now, LONGEST_SHIFT)}
+        and shift_id not in (select id from home_shifts)
     ) as recent_hours
     from members
     where id = any(${memberIds})

@@ -26,13 +26,13 @@ export function presentSpot(
 ): Spot {
   const spot: Spot = {
     id: row.id,
-    shiftId: row.shiftId,
     seatId: row.seatId,
+    shiftId: row.shiftId,
+    start: row.start,
+    end: row.end,
     label: row.label,
     requiredQuals: row.requiredQuals,
     required: row.required,
-    start: row.start,
-    end: row.end,
     assigneeId: row.assigneeId,
     assigneeName: row.assigneeName,
     refusal: refusalFor(tx, viewer.candidate, row, 'self'),

@@ -11,7 +11,7 @@ import {
 import { departmentRoute, type Route } from '../../http/route';
 import { presentShifts } from './presentShifts';
 import { readShiftDetail } from './readShift';
-import { rowsOfMonth } from './scheduleRows';
+import { rowsOfMonth } from './rowsOfMonth';
 
 export const monthRoutes: Route[] = [
   departmentRoute({

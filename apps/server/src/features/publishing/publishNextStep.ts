@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { idSchema } from '@rigseat/domain';
 import { sumOutcomes } from '@rigseat/domain/admin';
 
+import { refreshStatistics } from '../../db/planning';
 import { inDepartment, type Tx } from '../../db/transaction';
 import { enqueueJobs } from '../../jobs/queries';
 import type { Services } from '../../services';
@@ -20,12 +21,7 @@ import {
   type StepResult,
 } from './queries';
 import { crewMemberIds } from './seating';
-import {
-  insertPublishedShifts,
-  listShiftsToFill,
-  lockStation,
-  refreshStatistics,
-} from './shiftQueries';
+import { insertPublishedShifts, listShiftsToFill, lockStation } from './shiftQueries';
 
 const payloadSchema = z.object({ departmentId: idSchema, publicationId: idSchema });
 

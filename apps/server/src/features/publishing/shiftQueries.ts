@@ -3,7 +3,6 @@ import { sql } from 'kysely';
 import { type Hours, hoursOfDays, localDate } from '@rigseat/domain';
 import type { ShiftCrews, ShiftIdentity } from '@rigseat/domain/admin';
 
-import type { Db } from '../../db/connect';
 import type { Tx } from '../../db/transaction';
 import { insertShifts } from '../shifts/queries';
 import type { PlannedShift } from './planNewShifts';
@@ -62,20 +61,6 @@ export async function insertPublishedShifts(tx: Tx, shifts: PlannedShift[]): Pro
       start timestamptz, "end" timestamptz, "crewName" text
     )
   `.execute(tx.db);
-}
-
-/**
- * A publication can multiply a young database's rows within seconds, before autovacuum looks, and
- * plans made for the small tables are then ruinous. This analyzes them each time that they double.
- */
-export async function refreshStatistics(db: Db): Promise<void> {
-  const { rows } = await sql`
-    select from pg_class
-    where oid = 'spots'::regclass
-      and pg_relation_size(oid) / current_setting('block_size')::int > 2 * greatest(relpages, 10)
-  `.execute(db);
-  if (rows.length === 0) return;
-  await sql`analyze (skip_locked) stations, members, shifts, spots, published_shifts`.execute(db);
 }
 
 /** The standing crew of each shift that starts within `hours` and has one. */

@@ -4,16 +4,13 @@ import { addTime, type Hours, hoursOfMonth, monthOf, REPORT_TIME, spanOf } from 
 import type { HoursRow, ReportFilter } from '@rigseat/domain/admin';
 
 import type { Tx } from '../../db/transaction';
-import {
-  hoursOf,
-  LONGEST_SHIFT,
-  matchesSearch,
-  spotHours,
-  type Sql,
-  startsDuring,
-} from './queries';
+import { LONGEST_SHIFT } from '../spots/queries';
+import { hoursOf, matchesSearch, spotHours, type Sql, startsDuring } from './queries';
 
-export type MemberHours = Omit<HoursRow, 'shortHours' | 'shortMonths'> & { id: string };
+export type MemberHours = Omit<HoursRow, 'shortHours' | 'shortMonths'> & {
+  id: string;
+  firstMonth: string | null;
+};
 export type MonthTotal = { month: string; memberId: string | null; hours: number };
 
 /** Everyone on the roster, and those who were removed but have hours in these days. */
@@ -31,6 +28,7 @@ export async function listMemberHours(tx: Tx, filter: ReportFilter): Promise<Mem
     select
       id,
       display_name as member,
+      to_char(added_at at time zone ${tx.department.timezone}, 'YYYY-MM') as first_month,
       case when removed_at is not null then 'Removed' when active then 'Active' else 'Inactive' end as status,
       coalesce(station_hours, 0) as scheduled_hours,
       coalesce(worked.hours, 0) as worked_hours,

@@ -18,6 +18,7 @@ import {
   tradesReport,
 } from '@rigseat/domain/admin';
 
+import { planForReports } from '../../db/planning';
 import type { Tx } from '../../db/transaction';
 import { departmentRoute, type Route } from '../../http/route';
 import { listCertifications } from './certifications';
@@ -27,7 +28,6 @@ import { listHistory } from './historyQueries';
 import { listHours } from './hours';
 import type { Listing } from './listing';
 import { listMissedClockIns } from './missedClockInQueries';
-import { planForReports } from './queries';
 import { listShiftReports } from './shiftReportQueries';
 import { listTrades } from './trades';
 
@@ -44,7 +44,7 @@ function routesOf<Row extends ReportRow, Totals>(
       query: reportQuerySchema,
       answer: reportAnswerSchema(report),
       async handle({ tx, query }) {
-        await planForReports(tx);
+        await planForReports(tx.db);
         const { totals, rowCount, rows } = await list(tx, query);
         const pageSize = report.isPaged ? REPORT_PAGE_SIZE : rowCount;
         return { totals, rowCount, rows: await rows.read((query.page - 1) * pageSize, pageSize) };
@@ -58,7 +58,7 @@ function routesOf<Row extends ReportRow, Totals>(
       query: downloadQuerySchema,
       answer: z.custom<Download>(),
       async handle({ tx, query }) {
-        await planForReports(tx);
+        await planForReports(tx.db);
         return makeDownload(report, await list(tx, query), query);
       },
       send: (response, { name, chunks }) => Readable.from(chunks).pipe(response.attachment(name)),

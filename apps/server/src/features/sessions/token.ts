@@ -1,21 +1,21 @@
-import { jwtVerify, SignJWT } from 'jose';
+import { createSigner, createVerifier } from 'fast-jwt';
+
+import { remember } from '@rigseat/domain';
 
 type Claims = { sessionId: string; accountId: string; departmentIds: string[] };
 
-export function signToken(secret: string, claims: Claims): Promise<string> {
-  return new SignJWT({ sid: claims.sessionId, departments: claims.departmentIds })
-    .setProtectedHeader({ alg: 'HS256' })
-    .setSubject(claims.accountId)
-    .sign(Buffer.from(secret));
+const verifierFor = remember((key: string) => createVerifier({ key, algorithms: ['HS256'] }));
+
+export function signToken(secret: string, claims: Claims): string {
+  const sign = createSigner({ key: secret, algorithm: 'HS256', noTimestamp: true });
+  return sign({ sub: claims.accountId, sid: claims.sessionId, departments: claims.departmentIds });
 }
 
 /** The session that a token names, or null when we did not sign it. */
-export async function sessionIdOf(secret: string, token: string): Promise<string | null> {
+export function sessionIdOf(secret: string, token: string): string | null {
+  const verify = verifierFor(secret);
   try {
-    const { payload } = await jwtVerify<{ sid: string }>(token, Buffer.from(secret), {
-      algorithms: ['HS256'],
-    });
-    return payload.sid;
+    return verify(token).sid;
   } catch {
     return null;
   }

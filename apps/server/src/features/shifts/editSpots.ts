@@ -7,16 +7,31 @@ import { Refused } from '../../refused';
 import type { SpotRow } from '../spots/queries';
 import { seatsOf, type WholeShift } from './wholeShifts';
 
-/** The new needs of each of the chosen shift's seats, or null for one that is to go. */
-function needsBySeat(chosen: WholeShift, edited: EditedSpot[]): Map<string, SpotNeeds | null> {
+/** Only what the admin changed, so that a later shift keeps a need that sets it apart. */
+function changesTo(
+  spot: SpotRow,
+  { label, requiredQuals, required }: SpotNeeds,
+): Partial<SpotNeeds> {
+  return {
+    ...(label !== spot.label && { label }),
+    ...(requiredQuals.join() !== spot.requiredQuals.join() && { requiredQuals }),
+    ...(required !== spot.required && { required }),
+  };
+}
+
+/** The changes to each of the chosen shift's seats, or null for one that is to go. */
+function changesBySeat(
+  chosen: WholeShift,
+  edited: EditedSpot[],
+): Map<string, Partial<SpotNeeds> | null> {
   const hasUnknownId = edited.some(({ id }) => id && !chosen.spots.some((spot) => spot.id === id));
   if (hasUnknownId) throw new Refused(scheduleChanged());
 
   return new Map(
-    [...seatsOf(chosen)].map(([name, parts]) => [
-      name,
-      edited.find(({ id }) => parts.some((part) => part.id === id)) ?? null,
-    ]),
+    [...seatsOf(chosen)].map(([name, parts]) => {
+      const needs = edited.find(({ id }) => parts.some((part) => part.id === id));
+      return [name, needs ? changesTo(parts[0], needs) : null];
+    }),
   );
 }
 
@@ -43,15 +58,16 @@ function newSpot(shift: WholeShift, needs: SpotNeeds, position: number): SpotRow
     clockedInAt: null,
     endedAt: null,
     hasReport: false,
+    hasLiveTrade: false,
   };
 }
 
 /** A shift's spots after the edit that was made to the chosen shift. A seat that only it has stays. */
 export function editSpots(shift: WholeShift, chosen: WholeShift, edited: EditedSpot[]): SpotRow[] {
-  const newNeeds = needsBySeat(chosen, edited);
+  const seatChanges = changesBySeat(chosen, edited);
   const kept = [...seatsOf(shift)].flatMap(([name, parts]) => {
-    const needs = newNeeds.get(name);
-    return needs === null ? [] : parts.map((part) => ({ ...part, ...needs, id: part.id }));
+    const changes = seatChanges.get(name);
+    return changes === null ? [] : parts.map((part) => ({ ...part, ...changes }));
   });
 
   const nextPosition = Math.max(...shift.spots.map(({ position }) => position)) + 1;

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { randomUUID } from 'node:crypto';
+import { v7 as orderedId } from 'uuid';
 
 import type { Hours, Spot } from '@rigseat/domain';
 
@@ -18,8 +18,9 @@ export type NewShift = Hours & {
 /** The caller has locked any assignees and checked that they are eligible. */
 export async function insertShifts(tx: Tx, shifts: NewShift[]): Promise<void> {
   const shiftRows = shifts.map(({ spots, ...shift }) => shift);
+  // Ids in order keep a month's spots together in the indexes, and compress better on the wire.
   const spotRows = shifts.flatMap(({ id: shiftId, start, end, spots }) =>
-    spots.map((spot, position) => ({ ...spot, id: randomUUID(), shiftId, position, start, end })),
+    spots.map((spot, position) => ({ ...spot, id: orderedId(), shiftId, position, start, end })),
   );
 
   await sql`

@@ -1,4 +1,4 @@
-import { type Selectable, sql } from 'kysely';
+import { type RawBuilder, type Selectable, sql } from 'kysely';
 
 import { addTime, DAY, type Hours, type Instant, LIMITS, notFound } from '@rigseat/domain';
 
@@ -8,6 +8,9 @@ import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
 
 export type SpotRow = Selectable<ScheduledSpots>;
+
+/** With a day for clock changes. It gives a search by time a second bound, for the index. */
+export const LONGEST_SHIFT = (LIMITS.shiftDays + 1) * DAY;
 
 /** Every change to who holds what starts here. Read afterwards, and lock no person after a spot. */
 export async function lockPeopleThenSpots(
@@ -35,15 +38,24 @@ export function listSpotsOfShifts(tx: Tx, shiftIds: string[]): Promise<SpotRow[]
   return selectSpots(tx).where('shiftId', '=', anyOf(shiftIds)).execute();
 }
 
+/** For a query on `scheduled_spots`: the spot's shift overlaps these hours. */
+export function isShiftDuring({ start, end }: Hours): RawBuilder<boolean> {
+  const earliestStart = addTime(start, -LONGEST_SHIFT);
+  return sql`shift_start > ${earliestStart} and shift_start < ${end} and shift_end > ${start}`;
+}
+
 /** Every spot of the shifts that overlap `hours`. */
 export function listSpotsDuring(tx: Tx, hours: Hours, station?: string): Promise<SpotRow[]> {
-  // No shift that started earlier can still be running, and the bound lets the index be used.
-  const earliestStart = addTime(hours.start, -(LIMITS.shiftDays + 1) * DAY);
-  const during = selectSpots(tx)
-    .where('shiftStart', '>', earliestStart)
-    .where('shiftStart', '<', hours.end)
-    .where('shiftEnd', '>', hours.start);
+  const during = selectSpots(tx).where(isShiftDuring(hours));
   return (station ? during.where('station', '=', station) : during).execute();
+}
+
+/** Of the shifts that overlap `hours`, the spots that are flagged, or required and empty. */
+export function listGapSpotsDuring(tx: Tx, hours: Hours): Promise<SpotRow[]> {
+  return selectSpots(tx)
+    .where(isShiftDuring(hours))
+    .where(sql<boolean>`(flag is not null or (required and assignee_id is null))`)
+    .execute();
 }
 
 /** The spots that these members hold and that have not ended. */

@@ -12,6 +12,7 @@ import {
 import type { TradeEvents, Trades } from '../../db/tables';
 import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
+import type { SpotRow } from '../spots/queries';
 
 export type TradeSpot = SpotSummary & WantedSpot & { seatId: string; required: boolean };
 
@@ -88,6 +89,12 @@ export async function listLiveTradesOn(tx: Tx, spotIds: string[]): Promise<Trade
     tx,
     sql`${isLive} and (spot_id = any(${spotIds}) or return_spot_id = any(${spotIds}))`,
   );
+}
+
+/** The live trades that give these spots away. Most spots have none, and cost no look-up. */
+export function listLiveOffersOf(tx: Tx, spots: SpotRow[]): Promise<TradeRow[]> {
+  const spotIds = spots.filter((spot) => spot.hasLiveTrade).map(({ id }) => id);
+  return listLiveTradesOn(tx, spotIds);
 }
 
 /** Offers that were made to the member, and their pick-ups that wait for approval. */

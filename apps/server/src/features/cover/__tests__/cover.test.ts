@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { crewOf } from '../../../../test/harness';
+import { at, crewOf, world } from '../../../../test/harness';
 import { anAmbulance, anAmbulanceWithoutItsMedic } from '../../staffing/__tests__/builders';
 
 async function bestPlan(officer, spot) {
@@ -92,6 +92,17 @@ test('only a gap that nobody is free to take is marked so', async () => {
   expect(response.body.gaps.map(({ nobodyFree }) => nobodyFree)).toEqual([true, false]);
 });
 
+test('a gap that only the least qualified of many members can take has somebody free', async () => {
+  const { department, officer } = await anAmbulanceWithoutItsMedic();
+  const qualifications = ['firefighter', 'engineer'];
+  await Promise.all(Array.from({ length: 20 }, () => department.member({ qualifications })));
+  await department.member({ qualifications: ['medic'] });
+
+  const response = await officer.get('/gaps');
+
+  expect(response.body.gaps).toMatchObject([{ nobodyFree: false }]);
+});
+
 test('a flagged assignee is a gap', async () => {
   const { department, officer, cal } = await anAmbulance();
   await (await department.admin()).patch(`/members/${cal.id}`, { qualifications: ['emt'] });
@@ -101,4 +112,21 @@ test('a flagged assignee is a gap', async () => {
   expect(response.body.gaps).toMatchObject([
     { flagged: { displayName: 'Cal', reason: 'Requires Medic' } },
   ]);
+});
+
+test('a medic who was marked out by mistake and put back can be moved up', async () => {
+  const { officer, june, medicSpot, emtSpot } = await anAmbulanceWithoutItsMedic();
+  await officer.post(`/spots/${emtSpot.id}/mark-out`).expect(200);
+  await officer.post(`/spots/${emtSpot.id}/assign`, { memberId: june.id }).expect(200);
+
+  expect(await bestPlan(officer, medicSpot)).toMatchObject({ moves: [{ memberId: june.id }] });
+});
+
+test('a medic whom an officer has recorded as gone home is not moved up', async () => {
+  const { officer, medicSpot, emtSpot } = await anAmbulanceWithoutItsMedic();
+  world.setTime('2027-06-12 12:00');
+  const times = { clockInAt: at('2027-06-12 07:00'), endAt: at('2027-06-12 11:00') };
+  await officer.put(`/spots/${emtSpot.id}/times`, { ...times, reason: 'Left early' }).expect(200);
+
+  expect(await bestPlan(officer, medicSpot)).toBeUndefined();
 });

@@ -1,0 +1,42 @@
+import { LRUCache } from 'lru-cache';
+
+import { hoursOfMonth } from '@rigseat/domain';
+
+import type { Tx } from '../../db/transaction';
+import { listSpotsDuring } from '../spots/queries';
+import { readStationVersion } from './queries';
+import { type ScheduleRows, withTrades } from './scheduleRows';
+
+const MOST_SAVED_SPOTS = 60_000;
+
+const savedMonths = new LRUCache<string, { version: string; rows: ScheduleRows }>({
+  maxSize: MOST_SAVED_SPOTS,
+  sizeCalculation: ({ rows }) => rows.shifts.flat().length + 1,
+});
+
+// After a change, every open phone asks at once. One reads, and the rest wait for its rows.
+const readings = new Map<string, Promise<ScheduleRows>>();
+
+function readOnce(key: string, read: () => Promise<ScheduleRows>): Promise<ScheduleRows> {
+  const reading = readings.get(key) ?? read().finally(() => readings.delete(key));
+  readings.set(key, reading);
+  return reading;
+}
+
+/**
+ * Only rows are saved. Reasons depend on the clock and on other departments, so they never are.
+ * Not for a transaction that writes: the version changes only when it commits.
+ */
+export async function rowsOfMonth(tx: Tx, month: string, station = ''): Promise<ScheduleRows> {
+  const hours = hoursOfMonth(month, tx.department.timezone);
+  const key = `${tx.department.id} ${hours.start} ${hours.end} ${station}`;
+  const version = station ? await readStationVersion(tx, station) : tx.scheduleVersion;
+  const saved = savedMonths.get(key);
+  if (saved?.version === version) return saved.rows;
+
+  return readOnce(`${version} ${key}`, async () => {
+    const rows = await withTrades(tx, await listSpotsDuring(tx, hours, station));
+    savedMonths.set(key, { version, rows });
+    return rows;
+  });
+}
