@@ -1,6 +1,6 @@
 import { findRefusal } from '../eligibility/findRefusal';
 import type { Candidate, StaffingRules, WantedSpot } from '../eligibility/question';
-import { movedOff } from '../rules/moves';
+import { hoursToTake, movedOff } from '../rules/moves';
 import { contains } from '../time/hours';
 import type { Instant } from '../time/instant';
 
@@ -27,6 +27,7 @@ export type Situation<Spot> = {
 
 /** The ways to fill a gap, best first: nobody to call, then fewer moves, then more candidates. */
 export function findCover<Spot extends CoverSpot>(situation: Situation<Spot>): Plan<Spot>[] {
+  const { members, now } = situation;
   const candidatesByNeeds = new Map<string, Candidate[]>();
   const plans: Plan<Spot>[] = [];
 
@@ -38,7 +39,7 @@ export function findCover<Spot extends CoverSpot>(situation: Situation<Spot>): P
     }
     const candidates =
       candidatesByNeeds.get(needsOf(empty)) ??
-      situation.members.filter((member) => canTake(situation, member, empty));
+      members.filter((member) => canTake(situation, member, hoursToTake(empty, member, now)));
     candidatesByNeeds.set(needsOf(empty), candidates);
     if (candidates.length > 0) plans.push({ ...chain, candidates });
   }

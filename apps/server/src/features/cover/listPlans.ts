@@ -21,9 +21,9 @@ export async function listPlans(tx: Tx, spotId: string): Promise<CoverPlan[]> {
   if (gap.assigneeId !== null) throw new Refused(spotFilled());
 
   const members = (await loadCandidates(tx, gap)).filter((member) => !isMarkedOut(member, gap));
-  // Whoever has filed their report has gone home. The gap's own station is the nearest help.
+  // Whoever has an end time has gone home. The gap's own station is the nearest help.
   const spots = (await listSpotsDuring(tx, gap))
-    .filter((spot) => !spot.hasReport)
+    .filter((spot) => spot.endedAt === null)
     .sort((a, b) => Number(b.station === gap.station) - Number(a.station === gap.station));
 
   const plans = findCover({ gap, spots, members, rules: tx.department, now: tx.now });

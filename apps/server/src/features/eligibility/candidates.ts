@@ -1,9 +1,11 @@
 import {
   type Candidate,
+  contains,
   credentialsOf,
   findRefusal,
   type Hours,
   hoursThatMatter,
+  hoursToTake,
   notFound,
   overlaps,
   type Reader,
@@ -47,11 +49,16 @@ export function refusalFor(
   return findRefusal({ candidate, spot, reader, rules: tx.department, now: tx.now });
 }
 
-export function isMarkedOut(candidate: RosterCandidate, hours: Hours): boolean {
-  return candidate.markedOut.some((out) => overlaps(out, hours));
+/** Someone who has since been put on a spot for these hours is back. */
+export function isMarkedOut({ markedOut, heldSpots }: RosterCandidate, hours: Hours): boolean {
+  return (
+    markedOut.some((out) => overlaps(out, hours)) &&
+    !heldSpots.some((held) => contains(held, hours))
+  );
 }
 
 /** Whether to alert, list or suggest a member for a spot: they may take it, and are not marked out. */
 export function canBeAsked(tx: Tx, candidate: RosterCandidate, spot: WantedSpot): boolean {
-  return !isMarkedOut(candidate, spot) && refusalFor(tx, candidate, spot, 'other') === null;
+  const toTake = hoursToTake(spot, candidate, tx.now);
+  return !isMarkedOut(candidate, toTake) && refusalFor(tx, candidate, toTake, 'other') === null;
 }

@@ -50,7 +50,9 @@ async function listOnHomeShift(
 ): Promise<HelpPreview['onHomeShift']> {
   const homeSpotIds = new Map<string, string>();
   for (const candidate of roster) {
-    const home = candidate.heldSpots.find((held) => held.isHomeShift && overlaps(held, spot));
+    const home = candidate.heldSpots.find(
+      (held) => held.isHomeShift && tx.now < held.end && overlaps(held, spot),
+    );
     if (home && canBeAsked(tx, { ...candidate, ...leaving(candidate, home.id) }, spot)) {
       homeSpotIds.set(candidate.id, home.id);
     }

@@ -1,5 +1,6 @@
 import {
   type Candidate,
+  hoursToTake,
   isLive,
   isOfficer,
   releaseDeadline,
@@ -35,7 +36,7 @@ export function presentSpot(
     required: row.required,
     assigneeId: row.assigneeId,
     assigneeName: row.assigneeName,
-    refusal: refusalFor(tx, viewer.candidate, row, 'self'),
+    refusal: refusalFor(tx, viewer.candidate, hoursToTake(row, viewer.candidate, tx.now), 'self'),
   };
   const isOwn = row.assigneeId === viewer.caller.memberId;
 

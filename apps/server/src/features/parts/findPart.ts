@@ -1,5 +1,6 @@
 import {
   contains,
+  isWithin,
   narrowedTo,
   overlaps,
   type Part,
@@ -29,6 +30,11 @@ export async function findPart(
   if (spot) return { spot, wanted: narrowedTo(spot, wanted) };
 
   const isInShift = contains({ start: named.shiftStart, end: named.shiftEnd }, wanted);
+  if (!isInShift) throw new Refused(partOutsideSpot());
+
+  const lacksOnlyHoursGone = isWithin(named, tx.now) && named.end === wanted.end;
+  if (lacksOnlyHoursGone) return { spot: named, wanted: named };
+
   const isPartlyTaken = parts.some((each) => each.assigneeId !== null && overlaps(each, wanted));
-  throw new Refused(isInShift && isPartlyTaken ? spotFilled() : partOutsideSpot());
+  throw new Refused(isPartlyTaken ? spotFilled() : partOutsideSpot());
 }

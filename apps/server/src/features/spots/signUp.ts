@@ -1,4 +1,4 @@
-import { describeSpot, findPartRefusal, type Part, type Shift } from '@rigseat/domain';
+import { describeSpot, findPartRefusal, hoursToTake, type Part, type Shift } from '@rigseat/domain';
 
 import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
@@ -18,15 +18,16 @@ export async function signUp(tx: Tx, caller: Caller, spotId: string, part: Part)
   if (isRepeat) return readShift(tx, caller, spot.shiftId);
 
   const candidate = await loadCandidate(tx, wanted, caller.memberId);
+  const taken = hoursToTake(wanted, candidate, tx.now);
   const refusal =
-    refusalFor(tx, candidate, wanted, 'self') ?? findPartRefusal(spot, wanted, tx.department);
+    refusalFor(tx, candidate, taken, 'self') ?? findPartRefusal(spot, wanted, tx.department);
   if (refusal) throw new Refused(refusal);
 
-  await splitSpot(tx, spot, wanted);
+  await splitSpot(tx, spot, taken);
   await changeAssignees(tx, [{ spot, memberId: caller.memberId, isOwnSignUp: true }]);
   await recordHistory(tx, {
     actorId: caller.memberId,
-    summary: `Signed up for ${describeSpot(wanted, tx.department.timezone)}`,
+    summary: `Signed up for ${describeSpot(taken, tx.department.timezone)}`,
   });
   return readShift(tx, caller, spot.shiftId);
 }

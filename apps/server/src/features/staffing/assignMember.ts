@@ -2,6 +2,7 @@ import {
   type AssignBody,
   describeSpot,
   findPartRefusal,
+  hoursToTake,
   isOfficer,
   type Shift,
   wrongRole,
@@ -33,18 +34,19 @@ export async function assignMember(
   if (spot.assigneeId === memberId) return readShift(tx, caller, spot.shiftId);
 
   const candidate = await loadCandidate(tx, wanted, memberId);
-  const overrideNote = checkPlacement(tx, candidate, wanted, order);
+  const taken = hoursToTake(wanted, candidate, tx.now);
+  const overrideNote = checkPlacement(tx, candidate, taken, order);
   const partRefusal = findPartRefusal(spot, wanted, tx.department);
   if (partRefusal) throw new Refused(partRefusal);
 
-  await splitSpot(tx, spot, wanted);
+  await splitSpot(tx, spot, taken);
   await changeAssignees(tx, [{ spot, memberId }]);
   await announceChange(tx, caller, {
     memberId,
     spot,
     summary: `Assigned ${candidate.displayName}${overrideNote}`,
     title: 'You were assigned a shift',
-    details: describeSpot(wanted, tx.department.timezone),
+    details: describeSpot(taken, tx.department.timezone),
     reason: order.reason,
   });
   return readShift(tx, caller, spot.shiftId);

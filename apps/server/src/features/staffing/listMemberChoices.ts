@@ -1,6 +1,7 @@
 import {
   canBeOverridden,
   hoursToFill,
+  hoursToTake,
   markedOut,
   type MemberChoice,
   movedOff,
@@ -24,9 +25,9 @@ export async function listMemberChoices(tx: Tx, spotId: string): Promise<MemberC
     const from = spotsByMember.get(candidate.id);
     const refusal = from
       ? refusalFor(tx, movedOff(candidate, from.id, toFill), toFill, 'other')
-      : refusalFor(tx, candidate, spot, 'other');
+      : refusalFor(tx, candidate, hoursToTake(spot, candidate, tx.now), 'other');
     // An officer can put back someone who was marked out by mistake.
-    const isOnlyOut = !refusal && isMarkedOut(candidate, spot);
+    const isOnlyOut = !refusal && isMarkedOut(candidate, toFill);
     return {
       id: candidate.id,
       displayName: candidate.displayName,
