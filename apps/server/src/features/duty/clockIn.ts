@@ -8,6 +8,7 @@ import {
 
 import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
+import { joinParts } from '../parts/joinParts';
 import type { Caller } from '../sessions/authenticate';
 import { getSpot, lockPeopleThenSpots } from '../spots/queries';
 import { lapseTradesOn } from '../trades/lapseTrades';
@@ -27,5 +28,7 @@ export async function clockIn(tx: Tx, caller: Caller, spotId: string): Promise<C
   if (tx.now >= window.end) throw new Refused(shiftEnded());
 
   await lapseTradesOn(tx, [spot], `${caller.displayName} clocked in`);
-  return insertClockIn(tx, holder);
+  const added = await insertClockIn(tx, holder);
+  if (spot.end < spot.shiftEnd) await joinParts(tx, spot);
+  return added;
 }

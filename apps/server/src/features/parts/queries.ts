@@ -6,12 +6,12 @@ import type { Tx } from '../../db/transaction';
 import type { SpotRow } from '../spots/queries';
 
 export type Seat = Pick<SpotRow, 'shiftId' | 'seatId'>;
-export type PartRow = SpotRow & { hasRecord: boolean };
+export type PartRow = SpotRow & { hasClockIn: boolean; isTradedOrAskedFor: boolean };
 
 export function listParts(tx: Tx, seat: Seat): Promise<PartRow[]> {
-  const hasRecord = sql<boolean>`
-    exists (select from clock_ins where spot_id = part.id)
-    or exists (select from trades where state <> 'cancelled' and part.id in (spot_id, return_spot_id))
+  const hasClockIn = sql<boolean>`exists (select from clock_ins where spot_id = part.id)`;
+  const isTradedOrAskedFor = sql<boolean>`
+    exists (select from trades where state <> 'cancelled' and part.id in (spot_id, return_spot_id))
     or exists (
       select from help_requests
       where seat_id = part.seat_id and starts_at = part.start and ends_at = part."end" and filled_at is null
@@ -20,7 +20,7 @@ export function listParts(tx: Tx, seat: Seat): Promise<PartRow[]> {
   return tx.db
     .selectFrom('scheduledSpots as part')
     .selectAll()
-    .select(hasRecord.as('hasRecord'))
+    .select([hasClockIn.as('hasClockIn'), isTradedOrAskedFor.as('isTradedOrAskedFor')])
     .where('shiftId', '=', seat.shiftId)
     .where('seatId', '=', seat.seatId)
     .orderBy('start')

@@ -11,3 +11,12 @@ export async function splitSpot(tx: Tx, spot: SpotRow, kept: Hours): Promise<Spo
   if (newParts.length > 0) await setSpotHours(tx, spot.id, kept);
   return newParts;
 }
+
+/** Makes some hours of a locked spot a part of their own, and returns it. */
+export async function splitOff(tx: Tx, spot: SpotRow, { start, end }: Hours): Promise<SpotRow> {
+  // The first hours keep the spot's id, which the clock-in and the report point to.
+  const [rest = spot] =
+    spot.start < start ? await splitSpot(tx, spot, { start: spot.start, end: start }) : [];
+  await splitSpot(tx, rest, { start, end });
+  return { ...rest, start, end };
+}

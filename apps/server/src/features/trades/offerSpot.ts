@@ -13,7 +13,7 @@ import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
 import { alertOpenSpots } from '../alerts/alertOpenSpots';
 import { findPart } from '../parts/findPart';
-import { splitSpot } from '../parts/splitSpot';
+import { splitOff } from '../parts/splitSpot';
 import type { Caller } from '../sessions/authenticate';
 import { getSpot, lockPeopleThenSpots, type SpotRow } from '../spots/queries';
 import { findExchangeRefusal } from './judge';
@@ -49,11 +49,11 @@ export async function offerSpot(tx: Tx, caller: Caller, offer: OfferBody): Promi
     findExchangeRefusal(tx, caller, exchange, parties);
   if (refusal) throw new Refused(refusal);
 
-  await splitSpot(tx, spot, offered);
+  const part = await splitOff(tx, spot, offered);
   const isToOnePerson = people.toMemberId !== null;
   const tradeId = await insertTrade(tx, {
     ...people,
-    spotId: spot.id,
+    spotId: part.id,
     returnSpotId,
     isToOnePerson,
     createdAt: tx.now,
@@ -62,7 +62,7 @@ export async function offerSpot(tx: Tx, caller: Caller, offer: OfferBody): Promi
     step: 'offered',
     actorId: caller.memberId,
   });
-  if (!isToOnePerson) await alertOpenSpots(tx, [offered], [caller.memberId]);
+  if (!isToOnePerson) await alertOpenSpots(tx, [part], [caller.memberId]);
   return readTrade(tx, caller, tradeId);
 }
 
