@@ -1,6 +1,6 @@
 import {
   concerning,
-  leaving,
+  movedOff,
   offeredToAnother,
   ownOffer,
   ownTrade,
@@ -17,7 +17,7 @@ import type { Caller } from '../sessions/authenticate';
 import { type Exchange, isParty, type Parties, partyOf } from './parties';
 import type { TradeRow } from './queries';
 
-/** Each side is judged as if they had already left the spot that they give up. */
+/** Each side is judged as if they had already left the hours that they give up. */
 export function findExchangeRefusal(
   tx: Tx,
   caller: Caller,
@@ -30,7 +30,8 @@ export function findExchangeRefusal(
     givesUp: WantedSpot | null,
   ): Reason | null {
     if (!memberId || !takes) return null;
-    const candidate = leaving(partyOf(parties, memberId), givesUp?.id ?? null);
+    const party = partyOf(parties, memberId);
+    const candidate = givesUp ? movedOff(party, givesUp.id, givesUp) : party;
     if (memberId === caller.memberId) return refusalFor(tx, candidate, vacated(takes), 'self');
 
     const refusal = refusalFor(tx, candidate, vacated(takes), 'other');

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { aDepartment, seenBy, world } from '../../../../test/harness';
+import { aDepartment, at, seenBy, world } from '../../../../test/harness';
 
 const friday = { start: '2027-06-11 07:00', end: '2027-06-11 19:00' };
 
@@ -109,4 +109,19 @@ test("the choices for a swap leave out the partner's spots that the giver cannot
   const response = await giver.get(`/spots/${mine.id}/partners/${partner.id}`);
 
   expect(response.body.spots).toMatchObject([{ id: theirs.id }]);
+});
+
+test('a giver who swaps only the afternoon is still busy in the morning', async () => {
+  const department = await aDepartment({ allowsPartShifts: true });
+  const [giver, partner] = [await department.member(), await department.member()];
+  const day = await department.spotHeldBy(giver);
+  const morning = await department.spotHeldBy(partner, { end: '2027-06-12 12:00' });
+
+  const response = await giver.post('/trades', {
+    spotId: day.id,
+    start: at('2027-06-12 13:00'),
+    returnSpotId: morning.id,
+  });
+
+  expect(response.body.code).toBe('overlapping_shift');
 });
