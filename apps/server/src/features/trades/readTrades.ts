@@ -45,7 +45,18 @@ async function presentTrades(tx: Tx, caller: Caller, trades: TradeRow[]): Promis
       spot: summarize(trade.spot),
       returnSpot: trade.returnSpot && summarize(trade.returnSpot),
       refusal: refusalOf(trade),
+      ...storyFor(caller, trade),
     }));
+}
+
+/** Who was declined, and why, is for that member, the giver and the officers. */
+function storyFor(caller: Caller, trade: TradeRow): Pick<Trade, 'history' | 'declineReason'> {
+  const seesAll = isOfficer(caller.role) || trade.fromMemberId === caller.memberId;
+  const history = trade.history.filter(
+    ({ step, pickerId }) => seesAll || step === 'offered' || pickerId === caller.memberId,
+  );
+  const seesLastStep = history.at(-1) === trade.history.at(-1);
+  return { history, declineReason: seesLastStep ? trade.declineReason : null };
 }
 
 export async function readTrade(tx: Tx, caller: Caller, tradeId: string): Promise<Trade> {

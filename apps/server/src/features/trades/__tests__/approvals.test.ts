@@ -155,3 +155,14 @@ test('an officer decides their own trade when no other can sign in', async () =>
     'completed',
   );
 });
+
+test('other members do not learn who was declined, or why', async () => {
+  const { department, officer, trade, decision } = await aPendingTrade();
+  await officer.post(`${trade}/decline`, decision).expect(200);
+
+  const response = await (await department.member()).get('/giveaways');
+
+  expect(response.body.trades).toMatchObject([
+    { declineReason: null, history: [{ step: 'offered' }] },
+  ]);
+});
