@@ -13,7 +13,7 @@ import { fingerprint } from '../auth/secrets';
 import { lockSetUp } from '../departments/queries';
 import { recordHistory } from '../history/queries';
 import { updateMember } from '../members/queries';
-import { listMemberships } from '../sessions/queries';
+import { deleteSessionsOf, listMemberships } from '../sessions/queries';
 import { reviewFlags } from '../sweeps/reviewFlags';
 import { findLiveInvitation, type InvitationRow, voidInvitations } from './queries';
 
@@ -31,6 +31,8 @@ export async function acceptInvitation(
   const { departmentId, email } = await getInvitation(services, token);
   const account = await createOrOpenAccount(services, { email, password }, network);
   const otherMemberships = await listMemberships(services.db, account.id);
+  // The sessions that a removal ended must not come back with a new place on a roster.
+  if (otherMemberships.length === 0) await deleteSessionsOf(services.db, account.id);
 
   await inDepartment(services, { departmentId }, async (unlocked) => {
     const tx = await lockSetUp(unlocked);

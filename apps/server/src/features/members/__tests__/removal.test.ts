@@ -184,3 +184,13 @@ test('a removed member can be invited back', async () => {
 
   expect((await logIn(leaver)).body.status).toBe('signed_in');
 });
+
+test('a phone that was signed out by a removal stays so when its member is invited back', async () => {
+  const { admin, leaver, remove } = await aLeaver();
+  await remove();
+
+  const { token } = await anInvitee(admin, { email: leaver.email });
+  await accept(token, leaver.password).expect(204);
+
+  expect((await leaver.get('/me')).status).toBe(401);
+});
