@@ -14,6 +14,7 @@ import {
 import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
 import { alertOpenSpots } from '../alerts/alertOpenSpots';
+import { listWithdrawals } from '../help/queries';
 import { readShift } from '../months/readShift';
 import { joinParts } from '../parts/joinParts';
 import { vacateHours } from '../parts/vacateHours';
@@ -35,6 +36,9 @@ export async function release(
   if (!isOfficer(caller.role) && !mayStillLeave(tx, spot)) throw new Refused(tooLateToWithdraw());
   if (tx.now >= spot.end) throw new Refused(shiftEnded());
 
+  // An officer who had asked for help is told of the withdrawal itself.
+  const alreadyTold = (await listWithdrawals(tx, [spot.id])).map(({ officerId }) => officerId);
+
   // An undo leaves no trace of the sign-up, even on a shift that is under way.
   const isUndone = isOwn && mayStillLeave(tx, spot);
   const vacated = await vacateHours(tx, spot, isUndone ? spot : remainderOf(spot, tx.now));
@@ -49,7 +53,7 @@ export async function release(
     details: describeSpot(vacated, tx.department.timezone),
     reason,
   });
-  await alertOpenSpots(tx, [opened], [spot.assigneeId, caller.memberId]);
+  await alertOpenSpots(tx, [opened], [spot.assigneeId, caller.memberId, ...alreadyTold]);
   return readShift(tx, caller, spot.shiftId);
 }
 

@@ -177,3 +177,16 @@ test('the hours that were asked for stay a spot of their own when the rest of th
 
   expect(body.spots.map(({ start }) => start)).toEqual([morning.start, morning.end]);
 });
+
+test('an officer who could take the spot hears of a withdrawal once', async () => {
+  const { department, medic, spot, help } = await aMedicGap();
+  const officer = await department.officer({ qualifications: ['medic'] });
+  world.setTime('2027-06-12 05:30');
+  await officer.post(help);
+  await medic.post(`/spots/${spot.id}/assign`);
+  await officer.post('/alerts/read-all');
+
+  await medic.post(`/spots/${spot.id}/release`).expect(200);
+
+  expect((await officer.get('/alerts')).body.unreadCount).toBe(1);
+});
