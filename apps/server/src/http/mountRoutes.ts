@@ -11,7 +11,10 @@ export function mountRoutes(app: Express, services: Services, routes: Route[]): 
     app[route.method](route.path, route.readBody ?? readJson, async (request, response) => {
       // Phones set their clock by the Date header.
       response.setHeader('Date', new Date(services.clock.now()).toUTCString());
-      response.setHeader('Cache-Control', 'private, no-cache');
+      // Signing out cannot clear a phone's or a browser's own cache, so nothing goes into it.
+      response.setHeader('Cache-Control', 'no-store');
+      // fetch() sends "no-cache" with every If-None-Match, and Express then never answers 304.
+      delete request.headers['cache-control'];
 
       const answer = await route.run({ services, request, response });
       if (route.send) route.send(response, answer);
