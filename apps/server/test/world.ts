@@ -14,6 +14,7 @@ import { createSocketPushSender } from '../src/push/socketPushSender';
 import { createSocketServer } from '../src/push/socketServer';
 import type { Services } from '../src/services';
 import { startServer } from '../src/startServer';
+import { emptyTables } from './tables';
 import { at } from './time';
 
 const START = '2027-06-01 12:00';
@@ -106,13 +107,4 @@ export async function startWorld(template: string) {
       await dropDatabase(database);
     },
   };
-}
-
-// In one statement, so that foreign keys are checked only when all the rows have gone.
-async function emptyTables(pool) {
-  const { rows } = await pool.query(
-    "select tablename from pg_tables where schemaname = 'public' and tablename <> 'migrations'",
-  );
-  const deletes = rows.map(({ tablename }) => `no_${tablename} as (delete from ${tablename})`);
-  await pool.query(`with ${deletes.join(', ')} delete from graphile_worker._private_jobs`);
 }

@@ -13,14 +13,15 @@ function guessAtOnce(length, { email }, send = logIn) {
   return Promise.all(Array.from({ length }, () => send({ email, password: 'a guess' })));
 }
 
-/** Signs in at a second server on the same database, behind one proxy. */
-function throughProxy(forwardedFor) {
+/** Posts to a second server on the same database, behind one proxy. */
+function postThroughProxy(forwardedFor, path, body) {
   const app = buildApp({ ...world.services, trustProxy: 1 });
+  return supertest(app).post(path).set('X-Forwarded-For', forwardedFor).send(body);
+}
+
+function throughProxy(forwardedFor) {
   return ({ email, password }) =>
-    supertest(app)
-      .post('/auth/login')
-      .set('X-Forwarded-For', forwardedFor)
-      .send({ email, password });
+    postThroughProxy(forwardedFor, '/auth/login', { email, password });
 }
 
 test('after ten wrong passwords even the right one has to wait', async () => {
@@ -102,4 +103,14 @@ test('with no proxy, X-Forwarded-For is ignored', async () => {
   await guessAtOnce(10, member);
 
   expect((await logIn(member, { 'X-Forwarded-For': '198.51.100.2' })).status).toBe(429);
+});
+
+test("behind a proxy, fifty reset requests stop their own network's next, and no other's", async () => {
+  const ask = (network, email) => postThroughProxy(network, '/auth/forgot-password', { email });
+  for (let count = 0; count < 50; count += 1) await ask('203.0.113.7', `${count}@example.org`);
+
+  const same = await ask('203.0.113.7', 'nell@example.org');
+  const other = await ask('198.51.100.2', 'nell@example.org');
+
+  expect([same.status, other.status]).toEqual([429, 204]);
 });
