@@ -30,3 +30,5 @@ await createDepartment().catch((error: Error) => {
   console.error(error.message);
   process.exitCode = 1;
 });
+// The mailer keeps its connection for a next mail.
+process.exit();

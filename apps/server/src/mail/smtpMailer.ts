@@ -15,7 +15,14 @@ const TIMEOUTS = {
 export function createSmtpMailer(
   settings: Pick<Settings, 'smtpUrl' | 'mailFrom' | 'publicUrl'>,
 ): Mailer {
-  const transport = createTransport({ url: settings.smtpUrl, ...TIMEOUTS });
+  const transport = createTransport({
+    url: settings.smtpUrl,
+    // A help request is a mail to each member, and a new connection costs more than its mail.
+    pool: true,
+    // Without this, a login goes in the clear to a server that does not offer STARTTLS.
+    ...(new URL(settings.smtpUrl).username && { requireTLS: true }),
+    ...TIMEOUTS,
+  });
   const { hostname } = new URL(settings.publicUrl);
   return {
     async send(mail) {

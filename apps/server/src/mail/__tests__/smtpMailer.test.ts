@@ -3,10 +3,9 @@ import { expect, test } from 'vitest';
 import { anSmtpListener } from '../../../test/smtpListener';
 import { createSmtpMailer } from '../smtpMailer';
 
-async function received(mail) {
-  const { url, mails } = await anSmtpListener();
+async function sendThrough(smtpUrl, mail = {}) {
   const mailer = createSmtpMailer({
-    smtpUrl: url,
+    smtpUrl,
     mailFrom: 'Rigseat <shifts@example.org>',
     publicUrl: 'https://rigseat.example.org',
   });
@@ -16,8 +15,28 @@ async function received(mail) {
     paragraphs: ['Medic'],
     ...mail,
   });
+}
+
+async function received(mail) {
+  const { url, mails } = await anSmtpListener();
+  await sendThrough(url, mail);
   return mails[0];
 }
+
+test('a mail server that offers no STARTTLS never sees the login', async () => {
+  const logins = [];
+  const { url } = await anSmtpListener({
+    disabledCommands: ['STARTTLS'],
+    onAuth({ username }, _session, answer) {
+      logins.push(username);
+      answer(null, { user: username });
+    },
+  });
+
+  await expect(sendThrough(url.replace('//', '//shifts:secret@'))).rejects.toThrow('STARTTLS');
+
+  expect(logins).toEqual([]);
+});
 
 test('a link is in both the text and the HTML', async () => {
   const mail = await received({ link: { label: 'Join', url: 'https://example.org/?a=1&b=2' } });
