@@ -1,6 +1,8 @@
 import supertest from 'supertest';
 import { expect, onTestFinished, test } from 'vitest';
 
+import { logIn } from '../../test/accounts';
+import { startDatabaseRelay } from '../../test/databaseRelay';
 import { aDepartment, world } from '../../test/harness';
 import { aPhoneOf, PATIENTLY } from '../../test/phone';
 import { spawnServer } from '../../test/serverProcess';
@@ -62,6 +64,28 @@ test("a help request reaches a mail server, and the member's phones on both of t
   expect(smtp.mails[0].text).toContain('Fri, Jun 12, Day · Medic · Station 1, 07:00 – 19:00');
 });
 
+test('the passwords, codes and resets that were tried at one process count at another', async () => {
+  const { smtp, officer, medic } = await aMedicGap();
+  const other = await aServerProcess(smtp);
+  for (let count = 0; count < 10; count += 1) {
+    await logIn({ ...medic, password: 'a guess' });
+    await logIn(officer);
+    await medic.post('/auth/forgot-password', { email: medic.email });
+  }
+
+  const answers = await Promise.all(
+    [
+      ['/auth/login', medic],
+      ['/auth/login', officer],
+      ['/auth/forgot-password', medic],
+    ].map(([path, { email, password }]) =>
+      supertest(other.url).post(path).send({ email, password }),
+    ),
+  );
+
+  expect(answers.map(({ status }) => status)).toEqual([429, 429, 429]);
+});
+
 test('after its database connections are cut, the server delivers again without a restart', async () => {
   const { smtp, officer, medic, spot } = await aMedicGap();
   const server = await aServerProcess(smtp);
@@ -71,6 +95,27 @@ test('after its database connections are cut, the server delivers again without 
   await officer.post(`/spots/${spot.id}/help`).expect(200);
 
   expect((await phone.hears('alert')).notice.title).toBe('Help needed: Medic');
+});
+
+async function aServerBehindARelay() {
+  const relay = await startDatabaseRelay(world.databaseUrl);
+  onTestFinished(relay.refuse);
+  return { relay, url: await spawnMain({ DATABASE_URL: relay.url }).listening() };
+}
+
+test.each([
+  ['refuses connections', 'refuse'],
+  ['is silent', 'goSilent'],
+])('while the database %s a sign-up gets 503, and afterwards 200', async (_name, fault) => {
+  const { medic, spot } = await aMedicGap();
+  const server = await aServerBehindARelay();
+
+  server.relay[fault]();
+  const whileAway = await post(server, medic, `/spots/${spot.id}/assign`);
+  await server.relay.restore();
+  const afterwards = await post(server, medic, `/spots/${spot.id}/assign`);
+
+  expect([whileAway.status, afterwards.status]).toEqual([503, 200]);
 });
 
 test('on SIGTERM the server finishes the sign-up that it has begun, then exits', async () => {

@@ -5,6 +5,7 @@ const NETWORK_CODES = [
   'EAI_AGAIN',
   'ETIMEDOUT',
   'EHOSTUNREACH',
+  'ENETUNREACH',
   'EPIPE',
 ];
 // PostgreSQL's classes for connection faults, exhausted resources and shutdowns.
@@ -17,7 +18,12 @@ const PG_MESSAGES =
 export function isUnreachable(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   const code = 'code' in error ? String(error.code) : '';
+  // A stopped PostgreSQL takes its Unix socket's file away.
+  const couldNotConnect = 'syscall' in error && error.syscall === 'connect';
   return (
-    NETWORK_CODES.includes(code) || POSTGRES_CODES.test(code) || PG_MESSAGES.test(error.message)
+    couldNotConnect ||
+    NETWORK_CODES.includes(code) ||
+    POSTGRES_CODES.test(code) ||
+    PG_MESSAGES.test(error.message)
   );
 }

@@ -25,11 +25,11 @@ export async function enqueueJobs(
 /** graphile-worker stamps its jobs by the database's clock, so ours has no say here. */
 export async function tidyJobs(db: Db): Promise<void> {
   // Left alone, the jobs of a process that was killed would stay locked for four hours.
+  // So would one whose start or end was lost with a connection. force_unlock_workers cannot free
+  // that one without those that its process is still running, which would then be done twice.
   await sql`
-    select graphile_worker.force_unlock_workers(array(
-      select locked_by from graphile_worker.jobs
-      group by locked_by having max(locked_at) < now() - interval '1 minute'
-    ))
+    update graphile_worker._private_jobs set locked_at = null, locked_by = null
+    where locked_at < now() - interval '1 minute'
   `.execute(db);
   await sql`
     select from graphile_worker.complete_jobs(array(

@@ -2,8 +2,10 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import pg from 'pg';
 import { Server } from 'socket.io';
 
+import { PUSH_EVENT } from '@rigseat/domain';
+
 import type { Services } from '../services';
-import { phonesOf, type SocketServer } from './phones';
+import type { SocketServer } from './phones';
 
 /** A socket.io server that reaches the other server processes through PostgreSQL. */
 export function createSocketServer({
@@ -18,13 +20,15 @@ export function createSocketServer({
   });
   const warn = (error: Error): void =>
     logger.warn(error, 'The other server processes are out of reach');
+  let dials = 0;
 
   // Outside the pool, because the adapter never gives back a listening connection that was cut.
   async function connect(): Promise<pg.PoolClient> {
+    const isRedial = dials++ > 0;
     const client = new pg.Client(pool.options).on('error', warn);
     await client.connect();
-    // Pushes may have passed while nobody listened. A phone that hears of a change fetches them.
-    for (const phone of phonesOf(io)) phone.data.versions.clear();
+    // Pushes may have passed while nobody listened. Once the adapter listens again, the phones catch up.
+    client.once('drain', () => isRedial && io.local.emit(PUSH_EVENT, { kind: 'connected' }));
     return Object.assign(client, { release: () => void client.end() });
   }
 

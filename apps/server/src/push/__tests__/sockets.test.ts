@@ -110,3 +110,15 @@ test("removal from one of two departments stops only that one's news", async () 
 
   expect((await phone.hears('scheduleChanged')).departmentId).toBe(kept.department.id);
 });
+
+test('once a process can hear the others again, its phones are told to catch up', async () => {
+  const phone = await aPhoneOf((await aCrew()).member);
+
+  await world.services.pool.query(
+    "select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query like 'LISTEN %'",
+  );
+
+  await expect
+    .poll(() => phone.messages, PATIENTLY)
+    .toEqual([{ kind: 'connected' }, { kind: 'connected' }]);
+});
