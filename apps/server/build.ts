@@ -3,7 +3,7 @@ import { rm } from 'node:fs/promises';
 
 import manifest from './package.json';
 
-const NOT_SHIPPED = /(^|\/)(dev|test|bench|__tests__|node_modules)\//;
+const NOT_SHIPPED = /(^|\/)(dev|test|bench|soak|__tests__|node_modules)\//;
 
 await rm('dist', { recursive: true, force: true });
 const { metafile } = await build({
