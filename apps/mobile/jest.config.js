@@ -4,6 +4,7 @@ const { transform } = require('@react-native/jest-preset');
 const untranspiled = [
   'react-native[^/]*',
   '@react-native[^/]*',
+  '@notifee',
   '@react-navigation',
   '@shopify/flash-list',
   'immer',

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 
 import type { BackgroundSync } from './types';
@@ -6,8 +7,9 @@ const SHORTEST_INTERVAL_MIN = 15;
 
 export const backgroundFetchSync: BackgroundSync = {
   async start(task) {
-    // On iOS, configuring fails when the owner has turned Background App Refresh off.
-    if ((await BackgroundFetch.status()) !== BackgroundFetch.STATUS_AVAILABLE) return;
+    // With background work turned off, iOS fails to configure. Android waits until it is turned on.
+    const isAllowed = (await BackgroundFetch.status()) === BackgroundFetch.STATUS_AVAILABLE;
+    if (Platform.OS === 'ios' && !isAllowed) return;
 
     await BackgroundFetch.configure(
       {

@@ -2,6 +2,7 @@ import type { Event, Notification } from '@notifee/react-native';
 import notifee, {
   AlarmType,
   AndroidImportance,
+  AndroidNotificationSetting,
   AndroidStyle,
   AuthorizationStatus,
   EventType,
@@ -61,11 +62,17 @@ export function createNotifeeNotifications(storage: Storage): Notifications {
       return readPermission(storage);
     },
 
-    // notifee's own call does nothing on iOS.
-    openSystemSettings: () =>
-      Platform.OS === 'ios' ? Linking.openSettings() : notifee.openNotificationSettings(),
+    async openSystemSettings() {
+      // notifee's own calls do nothing on iOS.
+      if (Platform.OS === 'ios') return Linking.openSettings();
+
+      return (await readPermission(storage)) === 'grantedButLate'
+        ? notifee.openAlarmPermissionSettings()
+        : notifee.openNotificationSettings();
+    },
 
     async show(notification) {
+      if (!(await isAuthorized())) return;
       await notifee.createChannel(CHANNEL);
       await notifee.cancelTriggerNotification(notification.id);
       await notifee.displayNotification(toNotifee(notification));
@@ -90,19 +97,41 @@ export function createNotifeeNotifications(storage: Storage): Notifications {
 async function readPermission(storage: Storage): Promise<NotificationPermission> {
   const { authorizationStatus } = await notifee.getNotificationSettings();
   if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'notAsked';
-  if (authorizationStatus !== AuthorizationStatus.DENIED) return 'granted';
 
-  // Android has had the question since version 13, and reads as denied until it is put.
-  const canBeUnasked = Platform.OS === 'android' && Platform.Version >= 33;
-  return canBeUnasked && !(await storage.getItem(ASKED_KEY)) ? 'notAsked' : 'refused';
+  if (authorizationStatus === AuthorizationStatus.DENIED) {
+    // Android has had the question since version 13, and reads as denied until it is put.
+    const canBeUnasked = Platform.OS === 'android' && Platform.Version >= 33;
+    return canBeUnasked && !(await storage.getItem(ASKED_KEY)) ? 'notAsked' : 'refused';
+  }
+
+  // Android lets the member turn off our one channel and leave the app's own switch on.
+  if (await notifee.isChannelBlocked(CHANNEL.id)) return 'refused';
+  return (await allowsExactAlarms()) ? 'granted' : 'grantedButLate';
+}
+
+/** Without permission, iOS answers each attempt to show or schedule with an error. */
+async function isAuthorized(): Promise<boolean> {
+  const { authorizationStatus } = await notifee.getNotificationSettings();
+  return authorizationStatus === AuthorizationStatus.AUTHORIZED;
+}
+
+/** From Android 14, only once the member has turned on "Alarms & reminders". Always true on iOS. */
+async function allowsExactAlarms(): Promise<boolean> {
+  const { android } = await notifee.getNotificationSettings();
+  return android.alarm === AndroidNotificationSetting.ENABLED;
 }
 
 async function replaceScheduled(notifications: ScheduledNotification[]): Promise<string[]> {
   await notifee.createChannel(CHANNEL);
   const earlierIds = await notifee.getTriggerNotificationIds();
+  const wanted = (await isAuthorized()) ? notifications.slice(0, MAX_SCHEDULED) : [];
+  // Both fire in Doze. notifee silently drops an exact alarm that is not allowed.
+  const alarmType = (await allowsExactAlarms())
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
   const ids: string[] = [];
 
-  for (const notification of notifications.slice(0, MAX_SCHEDULED)) {
+  for (const notification of wanted) {
     const timestamp = notification.at.getTime();
     // notifee throws on a time that has passed. The server's own alert covers that reminder.
     if (timestamp <= Date.now()) continue;
@@ -110,8 +139,7 @@ async function replaceScheduled(notifications: ScheduledNotification[]): Promise
     await notifee.createTriggerNotification(toNotifee(notification), {
       type: TriggerType.TIMESTAMP,
       timestamp,
-      // It fires in Doze and needs no permission. Without one, an exact alarm is silently dropped.
-      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+      alarmManager: { type: alarmType },
     });
     ids.push(notification.id);
   }
@@ -135,6 +163,8 @@ function toNotifee({ id, title, body, target }: LocalNotification): Notification
       smallIcon: 'ic_notification',
       color: MARK_RED,
       showTimestamp: true,
+      // A reminder's alarm and the server's copy of it can land in the same instant.
+      onlyAlertOnce: true,
       style: { type: AndroidStyle.BIGTEXT, text: asPlainText(body) },
       // Without this, a tap does not open the app.
       pressAction: { id: 'default' },

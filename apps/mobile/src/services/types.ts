@@ -23,7 +23,8 @@ export type Connectivity = {
   subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
 };
 
-export type NotificationPermission = 'granted' | 'refused' | 'notAsked';
+/** `grantedButLate`: notifications show, but Android may hold a reminder back for an hour or more. */
+export type NotificationPermission = 'granted' | 'grantedButLate' | 'refused' | 'notAsked';
 
 /** What a tap on a notification opens. */
 export type NotificationTarget = { departmentId: string; shiftId: string | null };

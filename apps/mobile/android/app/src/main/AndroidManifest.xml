@@ -3,8 +3,8 @@
 
     <uses-permission android:name="android.permission.INTERNET" />
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
-    <!-- notifee asks for this one, but reminders use inexact alarms. -->
-    <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
+    <!-- For reminders on time. It replaces background-fetch's entry, which stops at Android 13. -->
+    <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="replace" />
 
     <!-- The links that the app opens: calls to members, the website and the calendar feed. -->
     <queries>
