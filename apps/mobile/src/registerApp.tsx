@@ -1,7 +1,8 @@
-import { AppRegistry } from 'react-native';
+import { ErrorBoundary } from 'react-error-boundary';
+import { AppRegistry, Platform } from 'react-native';
 
 import { App } from '@/App';
-import { syncInBackground } from '@/initializers/syncInBackground';
+import { resumeBackgroundSync, syncInBackground } from '@/initializers/syncInBackground';
 import { registerClosedAppTask } from '@/services/backgroundFetchSync';
 import type { Services } from '@/services/types';
 
@@ -10,5 +11,17 @@ import { name } from '../app.json';
 /** Tells the phone what to run: the screens, and the sync that needs none. */
 export function registerApp(services: Services): void {
   registerClosedAppTask(() => syncInBackground(services));
-  AppRegistry.registerComponent(name, () => () => <App services={services} />);
+  // When iOS launches the app for a fetch, no window is laid out, and so no screen may mount.
+  if (Platform.OS === 'ios') void resumeBackgroundSync(services);
+
+  AppRegistry.registerComponent(name, () => () => (
+    <ErrorBoundary fallback={null} onError={crash}>
+      <App services={services} />
+    </ErrorBoundary>
+  ));
+}
+
+/** An uncaught render error skips the global handler, which is what keeps its message out of reports. */
+function crash(error: unknown): void {
+  ErrorUtils.getGlobalHandler()(error, true);
 }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
-import { stopNotifying, syncInBackground } from '@/initializers/syncInBackground';
+import { startBackgroundSync, stopNotifying } from '@/initializers/syncInBackground';
 import { useStoreSelector } from '@/store';
 import { showAlert } from '@/utils/notifications/notifier';
 
@@ -21,13 +21,13 @@ export function useAlertDelivery(): void {
       return;
     }
 
-    const { pushGateway, backgroundSync } = services;
+    const { pushGateway } = services;
     const stopListening = pushGateway.onMessage((message) => {
       if (message.kind === 'alert') showAlert(services, message.notice).catch(report);
       if (message.kind === 'signedOut') endSession().catch(report);
     });
     pushGateway.register(token).catch(report);
-    backgroundSync.start(() => syncInBackground(services)).catch(report);
+    startBackgroundSync(services).catch(report);
 
     return () => {
       stopListening();
