@@ -111,6 +111,8 @@ create table members (
   role member_role not null default 'member',
   qualifications text[] not null default '{}',
   active boolean not null default true,
+  -- Null for those who were there from the start.
+  added_at timestamptz,
   removed_at timestamptz,
   reminder_push boolean not null default true,
   reminder_email boolean not null default true,

@@ -9,8 +9,8 @@ export type ImportedMember = PlannedMember & { id: string };
 
 export async function saveMembers(tx: Tx, members: ImportedMember[]): Promise<void> {
   await sql`
-    insert into members (id, display_name, email, phone, role, active, qualifications)
-    select * from json_to_recordset(${JSON.stringify(members)}) as imported (
+    insert into members (added_at, id, display_name, email, phone, role, active, qualifications)
+    select ${tx.now}::timestamptz, * from json_to_recordset(${JSON.stringify(members)}) as imported (
       id uuid, "displayName" text, email text, phone text, role member_role, active boolean,
       qualifications text[]
     )

@@ -1,12 +1,12 @@
+import { strToU8, zipSync } from 'fflate';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-// This build unpacks with fflate, which the size check relies on.
 import readXlsxFile, { type CellValue } from 'read-excel-file/universal';
 
 import { notARoster, type Sheet } from '@rigseat/domain/admin';
 
 import { Refused } from '../../refused';
-import { checkWorkbookSize } from './checkWorkbookSize';
 import { toSheetRows } from './sheetRows';
+import { unpackWorkbook } from './unpackWorkbook';
 
 const ZIP_SIGNATURE = Buffer.from('PK\u0003\u0004');
 
@@ -19,10 +19,20 @@ function toText(value: CellValue | null): string {
   return value instanceof Date ? value.toISOString().slice(0, 10) : String(value ?? '');
 }
 
+/** The reader takes a formula's error, such as #REF!, for a blank, so those cells are marked as text. */
+function packWithErrorsAsText(parts: Map<string, string>): Uint8Array {
+  const files = [...parts].map(([path, xml]) => [
+    path,
+    strToU8(xml.replaceAll(' t="e"', ' t="str"')),
+  ]);
+  return zipSync(Object.fromEntries(files), { level: 0 });
+}
+
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   try {
-    checkWorkbookSize(bytes);
-    const sheets = await readXlsxFile(bytes);
+    const parts = unpackWorkbook(bytes);
+    await letOthersRun();
+    const sheets = await readXlsxFile(packWithErrorsAsText(parts));
     await letOthersRun();
     return sheets.map(({ sheet, data }) => ({
       name: sheet,

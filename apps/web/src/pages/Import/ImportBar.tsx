@@ -18,6 +18,7 @@ type Props = {
 
 function Summary({ preview: { members, problems } }: Pick<Props, 'preview'>): ReactNode {
   const losing = members.filter(({ losesQualification }) => losesQualification).length;
+  const noted = members.filter(({ notes }) => notes.length > 0).length;
   if (problems.length > 0) {
     return (
       <div role="status">
@@ -33,6 +34,11 @@ function Summary({ preview: { members, problems } }: Pick<Props, 'preview'>): Re
   return (
     <div role="status">
       <Text fw={600}>{describeTally(tallyImport(members))}</Text>
+      {noted > 0 && (
+        <Text c="warning" size="sm">
+          See “Worth a look” for {countOf(noted, 'row')} before you import.
+        </Text>
+      )}
       {losing > 0 && (
         <Text c="warning" size="sm">
           {countOf(losing, 'member')} will lose a qualification that the file leaves out.

@@ -24,6 +24,7 @@ const ROLES: Props<RoleChoice>['options'] = [
 const STATUSES: Props<StatusChoice>['options'] = [
   { value: 'active', label: 'Active' },
   { value: 'inactive', label: 'Inactive' },
+  { value: 'unchanged', label: 'Active if new' },
 ];
 
 function Words<Value extends string>({

@@ -15,6 +15,7 @@ export type Glossaries = {
 };
 
 const GONE = /^(notactive|retired|resigned|terminated|deceased|former|suspended|(on)?leave|loa)$/i;
+const KIND_OF_JOB = /^((full|part)time|career|volunteer|paid(oncall)?|perdiem|probationary)$/;
 
 function createGlossary<Choice>(
   corrections: Record<string, Choice> = {},
@@ -50,6 +51,7 @@ function checkChoice(
 function guessStatus(text: string): StatusChoice | null {
   const word = fold(text);
   if (saysYes(word)) return 'active';
+  if (KIND_OF_JOB.test(word)) return 'unchanged';
   return saysNo(word) || GONE.test(word) ? 'inactive' : null;
 }
 

@@ -20,10 +20,15 @@ export type Layout = Pick<
 
 const FOOTER =
   /^((grand |sub)?totals?\b|(generated|printed|exported)\b|end of |page \d|(count|notes?|source):|\d+ (members|people|records|rows)\b|# )/i;
+const SECTION_TITLE = /^([a-d\d][- ](shift|platoon)|(shift|platoon|station) #?([a-d]|\d+)):?$/i;
 const LETTER_DIGIT_OR_TICK = /[\p{L}\p{N}\p{So}]/u;
 
 function isFooter({ cells }: SheetRow): boolean {
   return FOOTER.test(cells.find(Boolean) ?? '') && !cells.some((cell) => cell.includes('@'));
+}
+
+function isSectionTitle({ cells }: SheetRow): boolean {
+  return SECTION_TITLE.test(cells.join(''));
 }
 
 function repeats({ cells }: SheetRow, headings: string[]): boolean {
@@ -53,7 +58,9 @@ export function settleLayout(
   const headings =
     sheet.rows.find(({ number }) => number === headingRow)?.cells ?? blankHeadings(below);
 
-  const body = below.filter((row) => !isFooter(row) && !repeats(row, headings));
+  const body = below.filter(
+    (row) => !isFooter(row) && !isSectionTitle(row) && !repeats(row, headings),
+  );
   const columns = settleColumns(headings, body, known, corrections.columns);
   const rows = body.filter((row) => saysSomething(row, columns));
   const kept = new Set(rows);

@@ -3,7 +3,7 @@ import { fold, saysNothing } from './cells';
 
 const SPELLINGS = {
   firefighter:
-    'Firefighter, FF, FF1, FF2, FFI, FFII, Firefighter I, Firefighter II, Firefighter 1, Firefighter 2, Interior Firefighter',
+    'Firefighter, FF, FF1, FF2, FFI, FFII, FF I/II, FF 1/2, Firefighter I, Firefighter II, Firefighter I/II, Firefighter 1/2, Firefighter 1, Firefighter 2, Interior Firefighter',
   emt: 'EMT, EMT-B, EMT Basic, NREMT, NREMT-B',
   medic: 'Medic, Paramedic, EMT-P, NRP, NREMT-P, EMT Paramedic',
   engineer: 'Engineer, Driver/Operator, D/O, Apparatus Operator, Pump Operator, MPO, Chauffeur',
@@ -52,10 +52,26 @@ function splitJoined(text: string, known: Qualification[]): string[] {
   return names.some(isName) ? names : [text];
 }
 
+/** "FF1 EMT" and "Firefighter-Paramedic" are two names each. */
+function splitOffFirefighter(text: string, known: Qualification[]): string[] {
+  const [, first, rest] = /^((?:ff|firefighter)[12]?)[ -]+(.+)$/i.exec(text) ?? [];
+  const isTwo = first && rest && isQualificationName(rest, known) && !findByName(text, known);
+  return isTwo ? [first, rest] : [text];
+}
+
 export function splitList(cell: string, known: Qualification[]): string[] {
   return cell
     .split(/[,;|\n]/)
     .map((item) => item.trim().replace(/^(and|&) /i, ''))
     .filter((item) => !saysNothing(item))
-    .flatMap((item) => splitJoined(item, known));
+    .flatMap((item) => splitJoined(item, known))
+    .flatMap((name) => splitOffFirefighter(name, known));
+}
+
+/** The keys of the qualifications that a spot's name speaks of: "Paramedic", "Medic 2", "FF/EMT". */
+export function guessNeeds(label: string, known: Qualification[]): string[] {
+  const names = splitList(label, known).flatMap((name) =>
+    isQualificationName(name, known) ? [name] : name.split(' '),
+  );
+  return [...new Set(names.flatMap((name) => guessQualification(name, known)?.key ?? []))];
 }

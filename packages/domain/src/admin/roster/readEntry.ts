@@ -2,8 +2,9 @@ import type { z } from 'zod';
 
 import { emailSchema, nameSchema } from '../../api/fields';
 import type { Role } from '../../api/me';
+import { countOf } from '../../wording';
 import { phoneSchema } from '../members';
-import { quote, saysNothing, type SheetRow } from './cells';
+import { isFormulaError, LONGEST_CELL, quote, saysNothing, type SheetRow } from './cells';
 import { cellOf, columnsFor } from './columns';
 import type { Layout } from './layout';
 import { joinName } from './personName';
@@ -85,16 +86,32 @@ function readActive(reading: RowReading): boolean | null {
 
   const { choice } = reading.layout.glossaries.statuses.lookUp(text);
   if (!choice) reading.faults.add(`Say whether the status ${quote(text)} is active or inactive.`);
-  return choice === 'active';
+  return choice === 'unchanged' ? null : choice === 'active';
+}
+
+function checkCells({ row, layout, faults }: RowReading): void {
+  if (row.cells.slice(layout.width).some(Boolean)) {
+    faults.add(
+      'This row has more cells than there are headings. Put quotes around a cell that holds a comma.',
+    );
+  }
+  for (const column of layout.columns.filter(({ use }) => use !== 'ignored')) {
+    const cell = cellOf(row, column);
+    const heading = quote(column.heading);
+    if (isFormulaError(cell)) {
+      faults.add(`The formula under ${heading} gives ${cell}. Mend it in the spreadsheet.`);
+    }
+    if (cell.length > LONGEST_CELL) {
+      faults.add(
+        `The cell under ${heading} can hold at most ${countOf(LONGEST_CELL, 'character')}.`,
+      );
+    }
+  }
 }
 
 export function readEntry(row: SheetRow, layout: Layout): Entry {
   const reading = { row, layout, faults: new Set<string>() };
-  if (row.cells.slice(layout.width).some(Boolean)) {
-    reading.faults.add(
-      'This row has more cells than there are headings. Put quotes around a cell that holds a comma.',
-    );
-  }
+  checkCells(reading);
 
   return {
     row: row.number,

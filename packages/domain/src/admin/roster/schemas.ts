@@ -40,7 +40,7 @@ export type QualificationChoice = z.infer<typeof qualificationChoiceSchema>;
 const roleChoiceSchema = z.enum([...roleSchema.options, 'unchanged']);
 export type RoleChoice = z.infer<typeof roleChoiceSchema>;
 
-const statusChoiceSchema = z.enum(['active', 'inactive']);
+const statusChoiceSchema = z.enum(['active', 'inactive', 'unchanged']);
 export type StatusChoice = z.infer<typeof statusChoiceSchema>;
 
 /** What the admin says in place of the guesses. */

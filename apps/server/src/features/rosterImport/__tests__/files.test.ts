@@ -5,8 +5,8 @@ import { anAdmin, aWorkbook, preview } from './uploads';
 
 const SHEET = 'xl/worksheets/sheet1.xml';
 
-async function workbookWith(editSheetXml) {
-  const parts = unzipSync(await aWorkbook({ Roster: [['Name'], ['June Park']] }));
+async function workbookWith(editSheetXml, rows = [['Name'], ['June Park']]) {
+  const parts = unzipSync(await aWorkbook({ Roster: rows }));
   return zipSync(
     { ...parts, [SHEET]: strToU8(editSheetXml(strFromU8(parts[SHEET]))) },
     { level: 1 },
@@ -49,6 +49,35 @@ test('the admin can choose another sheet', async () => {
   const { body } = await preview(await anAdmin(), file, { sheet: 'EMS' });
 
   expect(body.members).toMatchObject([{ displayName: 'June Park' }]);
+});
+
+test("a workbook's #REF! in place of an expiry is a problem, not a card without an end", async () => {
+  const file = await workbookWith(
+    (xml) => xml.replace('><v>46843</v>', ' t="e"><f>#REF!+730</f><v>#REF!</v>'),
+    [
+      ['Name', 'Certs', 'Medic expires'],
+      ['June Park', 'Medic', 46_843],
+    ],
+  );
+
+  const { body } = await preview(await anAdmin(), file);
+
+  expect(body.problems).toMatchObject([
+    {
+      row: 2,
+      message: 'The formula under “Medic expires” gives #REF!. Mend it in the spreadsheet.',
+    },
+  ]);
+});
+
+test('a list too long to read whole is a problem, also when unknown names are skipped', async () => {
+  const file = `Name,Certs\nJune Park,${'Hazmat Ops; '.repeat(200)}Medic`;
+
+  const { body } = await preview(await anAdmin(), file, { skipsUnknownQualifications: true });
+
+  expect(body.problems).toMatchObject([
+    { message: 'The cell under “Certs” can hold at most 2,000 characters.' },
+  ]);
 });
 
 test('a quotation mark that would swallow the rows after it is refused by its row', async () => {

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/atoms';
 import { SwitchField, TextField } from '@/components/molecules';
 import { useSession } from '@/context/SessionContext';
 import { LIMITS } from '@rigseat/domain';
-import type { TemplateBody } from '@rigseat/domain/admin';
+import { guessNeeds, type TemplateBody } from '@rigseat/domain/admin';
 
 import { QualificationPicker } from '../QualificationPicker';
 import classes from './styles.module.css';
@@ -21,11 +21,8 @@ export function SpotRows(): ReactNode {
   // A new spot that is called Medic must not be open to everyone by an oversight.
   function suggestNeeds(index: number): void {
     const { id, label, requiredQuals } = getValues(`spots.${index}`);
-    const namesake = department.qualifications.find(
-      ({ name }) => name.toLowerCase() === label.trim().toLowerCase(),
-    );
-    if (namesake && !id && requiredQuals.length === 0)
-      setValue(`spots.${index}.requiredQuals`, [namesake.key]);
+    if (id || requiredQuals.length > 0) return;
+    setValue(`spots.${index}.requiredQuals`, guessNeeds(label, department.qualifications));
   }
 
   return (

@@ -89,3 +89,20 @@ test('repeated headings, numbered blanks and totals are passed over', () => {
 
   expect(plan.passedOverRows).toEqual([3, 4, 5]);
 });
+
+test.each(['B SHIFT', 'Platoon 2', 'Station #12'])('the section title “%s” is nobody', (title) => {
+  expect(planOf(['Name|Certs', title, 'June Park|EMT']).passedOverRows).toEqual([2]);
+});
+
+test.each([
+  ['#N/A', 'Medic expires'],
+  ['#REF!', 'Phone'],
+])('the formula error %s under “%s” is a problem', (cell, heading) => {
+  expect(problemOf([`Name|${heading}`, `June Park|${cell}`])).toBe(
+    `The formula under “${heading}” gives ${cell}. Mend it in the spreadsheet.`,
+  );
+});
+
+test('a formula error in a column that is ignored is no problem', () => {
+  expect(planOf(['Name|Years of service', 'June Park|#VALUE!']).problems).toEqual([]);
+});

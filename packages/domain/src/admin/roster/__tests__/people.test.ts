@@ -34,6 +34,16 @@ test('a rank grants the role that the admin gives it', () => {
   );
 });
 
+test.each(['Full-time', 'Volunteer', 'Paid on call'])('the status “%s” is active', (status) => {
+  expect(memberOf(['Name|Status', `June Park|${status}`]).active).toBe(true);
+});
+
+test('“Full-time” does not bring back a member who was made inactive', () => {
+  const roster = [june({ active: false })];
+
+  expect(memberOf(['Name|Status', 'June Park|Full-time'], { roster }).active).toBe(false);
+});
+
 test('an unknown status is asked about', () => {
   expect(problemOf(['Name|Status', 'June Park|Light duty'])).toBe(
     'Say whether the status “Light duty” is active or inactive.',

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { guessNeeds } from '..';
 import { june, KNOWN, memberOf, planOf, problemOf } from './builders';
 
 test.each([
@@ -8,6 +9,9 @@ test.each([
   ['Driver/Operator', ['engineer']],
   ['Firefighter II & emt p', ['firefighter', 'medic']],
   ['FFI; NREMT, and MPO', ['firefighter', 'emt', 'engineer']],
+  ['FF I/II', ['firefighter']],
+  ['FF1 EMT-B', ['firefighter', 'emt']],
+  ['Firefighter-Paramedic', ['firefighter', 'medic']],
   ['N/A', []],
 ])('the list “%s” grants %j', (list, keys) => {
   expect(memberOf(['Name|Certs', `June Park|${list}`]).qualifications).toEqual(keys);
@@ -19,6 +23,7 @@ test.each([
   'EMT/I',
   'EMR',
   'Paramedic Student',
+  'Firefighter Paramedic Student',
   'Medic (expired)',
   'Medic?',
   'constructor',
@@ -124,4 +129,14 @@ test('a date that the tracker overrules is pointed out', () => {
     outcome: 'same',
     notes: ['The tracker supplies the Medic date, so Jan 1, 2030 is not used.'],
   });
+});
+
+test.each([
+  ['Paramedic', ['medic']],
+  ['Lead medic 2', ['medic']],
+  ['FF/EMT', ['firefighter', 'emt']],
+  ['Pump Operator', ['engineer']],
+  ['Rider', []],
+])('a spot named “%s” is guessed to need %j', (label, keys) => {
+  expect(guessNeeds(label, KNOWN)).toEqual(keys);
 });

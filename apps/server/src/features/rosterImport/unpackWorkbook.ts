@@ -1,4 +1,4 @@
-import { unzipSync } from 'fflate';
+import { strFromU8, unzipSync } from 'fflate';
 
 import { tooLarge } from '@rigseat/domain';
 import { ROSTER_LIMITS } from '@rigseat/domain/admin';
@@ -11,6 +11,7 @@ const MOST_CELLS = ROSTER_LIMITS.rows * ROSTER_LIMITS.columns;
 // The place of a row or a cell, and whether its tag ends there, with nothing in it.
 const PLACE = /\sr=["']([A-Z]*)(\d+)["']((?: s="\d+")? ?\/>)?/g;
 
+/** fflate unpacks a file into no more than the size that it declares, so that size can be trusted. */
 function checkUnpackedSize(bytes: Buffer): void {
   let size = 0;
   unzipSync(bytes, {
@@ -42,15 +43,15 @@ function countCells(sheetXml: string): number {
   return rows * columns;
 }
 
-/** fflate unpacks a file into no more than the size that it declares, so that size can be trusted. */
-export function checkWorkbookSize(bytes: Buffer): void {
+/** The XML of each of a workbook's parts, by its path. One that is too large is refused. */
+export function unpackWorkbook(bytes: Buffer): Map<string, string> {
   checkUnpackedSize(bytes);
 
-  let cells = 0;
-  const parts = unzipSync(bytes, { filter: ({ name }) => name.endsWith('.xml') });
-  for (const part of Object.values(parts)) {
-    const xml = Buffer.from(part).toString('latin1');
-    if (xml.includes('sheetData')) cells += countCells(xml);
-  }
+  const files = unzipSync(bytes, { filter: ({ name }) => /\.(xml|rels)$/.test(name) });
+  const parts = new Map(Object.entries(files).map(([path, file]) => [path, strFromU8(file)]));
+
+  const sheets = [...parts.values()].filter((xml) => xml.includes('sheetData'));
+  const cells = sheets.reduce((sum, xml) => sum + countCells(xml), 0);
   if (cells > MOST_CELLS) refuseTooManyRows();
+  return parts;
 }
