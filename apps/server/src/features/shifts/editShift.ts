@@ -1,9 +1,10 @@
-import { faultyField, listOf, narrowedTo, overlaps, type Shift } from '@rigseat/domain';
+import { faultyField, formatMoment, narrowedTo, overlaps, type Shift } from '@rigseat/domain';
 import { findHoursRefusal, type ShiftEdit, type ShiftScope } from '@rigseat/domain/admin';
 
 import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
 import { reviewAssignments } from '../flags/reviewAssignments';
+import { describeChanges } from '../history/describeChanges';
 import { recordHistory } from '../history/queries';
 import { readShift } from '../months/readShift';
 import type { Caller } from '../sessions/authenticate';
@@ -12,6 +13,7 @@ import { findOrAddStation } from '../stations/queries';
 import { applyEdit } from './applyEdit';
 import { emptySpots } from './cancelShift';
 import { checkNeeds } from './checkNeeds';
+import { describeSeats } from './describeSeats';
 import { cancelSpots, updateShifts } from './editQueries';
 import { refuseDoubleBooking } from './refuseDoubleBooking';
 import { refuseIfWorked } from './refuseIfWorked';
@@ -22,8 +24,15 @@ import {
   idsInScope,
   lockShifts,
   pickShift,
+  seatsOf,
   type WholeShift,
 } from './wholeShifts';
+
+const LABELS = { name: 'name', station: 'station', start: 'start', end: 'end', spots: 'spots' };
+const NOTHING_TO_CARRY = faultyField(
+  'scope',
+  'Later shifts get only what you change here, and nothing has changed',
+);
 
 export async function editShift(
   tx: Tx,
@@ -31,6 +40,8 @@ export async function editShift(
   { shiftId, scope }: { shiftId: string; scope: ShiftScope },
   edit: ShiftEdit,
 ): Promise<Shift> {
+  if (scope === 'later' && Object.keys(edit).length === 0) throw new Refused(NOTHING_TO_CARRY);
+
   const { timezone } = tx.department;
   const station = edit.station ? await findOrAddStation(tx, edit.station) : undefined;
   const shifts = await lockShifts(tx, await idsInScope(tx, shiftId, scope));
@@ -58,7 +69,7 @@ export async function editShift(
   );
   await recordHistory(tx, {
     actorId: caller.memberId,
-    summary: summarize(chosen, edited, timezone),
+    summary: summarize(tx, chosen, edited),
   });
   return readShift(tx, caller, shiftId);
 }
@@ -86,8 +97,19 @@ function withNewHours({ before, after }: SpotChange): SpotRow[] {
   return after && (after.start !== before.start || after.end !== before.end) ? [after] : [];
 }
 
-function summarize(chosen: WholeShift, edited: WholeShift[], zone: string): string {
-  const describe = (shift: WholeShift): string =>
-    `${describeShift(shift, zone)} (${listOf(shift.spots.map(({ label }) => label))})`;
-  return `Changed the shift ${describe(chosen)} to ${describe(pickShift(edited, chosen.id))}${andLater(edited)}`;
+function summarize(tx: Tx, chosen: WholeShift, edited: WholeShift[]): string {
+  const { timezone } = tx.department;
+  const inWords = (shift: WholeShift): Record<keyof typeof LABELS, string> => ({
+    name: shift.name,
+    station: shift.station,
+    start: formatMoment(shift.start, timezone),
+    end: formatMoment(shift.end, timezone),
+    spots: describeSeats(
+      tx,
+      [...seatsOf(shift).values()].map(([firstPart]) => firstPart),
+    ),
+  });
+  const changes = describeChanges(LABELS, inWords(chosen), inWords(pickShift(edited, chosen.id)));
+  const subject = `Changed the shift ${describeShift(chosen, timezone)}${andLater(edited)}`;
+  return changes ? `${subject}: ${changes}` : subject;
 }

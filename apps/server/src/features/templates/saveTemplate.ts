@@ -6,6 +6,7 @@ import type { Tx } from '../../db/transaction';
 import { recordHistory } from '../history/queries';
 import type { Caller } from '../sessions/authenticate';
 import { checkNeeds } from '../shifts/checkNeeds';
+import { describeSeats } from '../shifts/describeSeats';
 import { lockTemplate, upsertTemplate } from './queries';
 
 /** Without `templateId`, adds one. Shifts that are already published stay as they are. */
@@ -29,7 +30,7 @@ export async function saveTemplate(
   await upsertTemplate(tx, template);
   await recordHistory(tx, {
     actorId: caller.memberId,
-    summary: `${before ? 'Changed' : 'Added'} the shift template ${template.name}`,
+    summary: `${before ? 'Changed' : 'Added'} the shift template ${template.name}: ${body.startTime}, ${describeSeats(tx, spots)}`,
   });
   return template;
 }

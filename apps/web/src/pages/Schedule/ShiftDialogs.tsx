@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Autocomplete, SimpleGrid } from '@mantine/core';
+import { Autocomplete, SimpleGrid, Text } from '@mantine/core';
 import { type ReactNode, useState } from 'react';
 import { useController, useForm, useFormContext } from 'react-hook-form';
 
@@ -75,6 +75,12 @@ export function EditShiftDialog({
         <DateAndStation />
       </ShiftFields>
       <ScopeChoice onChange={setScope} shiftId={shift.id} value={scope} />
+      {scope === 'later' && (
+        <Text c="quiet" size="sm">
+          Later shifts get only what you change here. Change the template too, for shifts that are
+          not published yet.
+        </Text>
+      )}
     </FormDialog>
   );
 }

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { historyLines } from '../../../../test/accounts';
 import { aDepartment, alertsOf, at, race, seenBy, world } from '../../../../test/harness';
 
 const night = { name: 'Night', start: '2027-06-12 19:00', end: '2027-06-13 07:00' };
@@ -216,4 +217,14 @@ test('a shift with a crew cannot move into the past, where it would count as wor
   });
 
   expect(response.body.message).toBe('A shift with a crew cannot move into the past');
+});
+
+test('the history shows that a spot no longer requires a medic', async () => {
+  const { admin, spot, path } = await aHeldSpot({}, { requiredQuals: ['medic'] });
+
+  await admin.patch(path, { spots: [{ ...spot, requiredQuals: [], required: false }] });
+
+  expect(await historyLines()).toEqual([
+    'Changed the shift Sat, Jun 12, Day · Station 1, 07:00 – 19:00: spots from Crew (Medic) to Crew (anyone, optional)',
+  ]);
 });

@@ -66,6 +66,29 @@ test('a new spot goes on this and later shifts, and their assignees stay', async
   ]);
 });
 
+test('a later shift that alone requires a medic still does after a spot is added to all', async () => {
+  const { admin, second, fromSecond, shiftsIn } = await fourShifts();
+  const last = (await shiftsIn('2027-11')).at(-1);
+  await admin.patch(`/shifts/${last.id}`, {
+    spots: [{ ...last.spots[0], requiredQuals: ['medic'] }],
+  });
+  const rider = { label: 'Rider', requiredQuals: [], required: false };
+
+  await admin.patch(fromSecond, { spots: [second.spots[0], rider] }).expect(200);
+
+  expect((await shiftsIn('2027-11')).at(-1).spots[0].requiredQuals).toEqual(['medic']);
+});
+
+test('saving no change for later shifts says that they were not made alike', async () => {
+  const { admin, fromSecond } = await fourShifts();
+
+  const { body } = await admin.patch(fromSecond, {}).expect(422);
+
+  expect(body.fields).toEqual({
+    scope: 'Later shifts get only what you change here, and nothing has changed',
+  });
+});
+
 test('cancelling this and later shifts spares earlier ones and other patterns', async () => {
   const { admin, fromSecond, template, pattern, publish, shiftsIn } = await fourShifts();
   await pattern(await template(), { station: 'North' });
