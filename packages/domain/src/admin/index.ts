@@ -1,7 +1,9 @@
+// What only the website and the server need. It stays out of the phone's bundle.
+
 export * from '../refusals/roster';
 export * from '../refusals/rosterImport';
 export * from './accounts';
-// What only the website and the server need. It stays out of the phone's bundle.
+export * from './compareNames';
 export * from './cycles';
 export * from './members';
 export * from './patterns';

@@ -78,6 +78,9 @@ export const REFUSAL_STATUS = {
   not_clocked_in: 422,
   report_too_late: 422,
   report_exists: 409,
+
+  // Reports
+  download_under_way: 429,
 } as const;
 
 export type RefusalCode = keyof typeof REFUSAL_STATUS;

@@ -33,7 +33,10 @@ export async function addMember(
 ): Promise<Member> {
   checkKeys(tx, 'qualifications', member.qualifications);
 
-  const memberId = await refuseDuplicate(insertMember(tx.db, member), ADDRESS_TAKEN);
+  const memberId = await refuseDuplicate(
+    insertMember(tx.db, { ...member, addedAt: tx.now }),
+    ADDRESS_TAKEN,
+  );
   if (invite) await inviteMembers(tx, [memberId]);
   const added = await readMember(tx, memberId);
   await recordHistory(tx, {

@@ -1,7 +1,10 @@
-import { Info } from 'luxon';
-
-import { qualificationName } from '@rigseat/domain';
-import type { Coverage, CoverageRow, ReportFilter } from '@rigseat/domain/admin';
+import { qualificationName, WEEKDAYS } from '@rigseat/domain';
+import {
+  compareNames,
+  type Coverage,
+  type CoverageRow,
+  type ReportFilter,
+} from '@rigseat/domain/admin';
 
 import type { Tx } from '../../db/transaction';
 import { listSpotTotals, type SpotTotal } from './coverageQueries';
@@ -9,9 +12,6 @@ import { roundHours, sumOf } from './figures';
 import { type Listing, rowsFrom } from './listing';
 
 type Group = Pick<CoverageRow, 'by' | 'name'> & { holds(total: SpotTotal): boolean };
-
-const WEEKDAYS = Info.weekdays('long', { locale: 'en-US' });
-const { compare: byName } = new Intl.Collator('en-US', { numeric: true });
 
 export async function listCoverage(
   tx: Tx,
@@ -26,18 +26,20 @@ export async function listCoverage(
 
 /** A spot that needs two qualifications counts under both. */
 function groupsOf(tx: Tx, totals: SpotTotal[]): Group[] {
-  const stations = [...new Set(totals.map(({ station }) => station))].sort(byName);
-  const keys = [...new Set(totals.flatMap(({ requiredQuals }) => requiredQuals))].sort(byName);
+  const stations = [...new Set(totals.map(({ station }) => station))].sort(compareNames);
+  const keys = [...new Set(totals.flatMap(({ requiredQuals }) => requiredQuals))].sort(
+    compareNames,
+  );
   return [
     ...stations.map((name): Group => ({
       by: 'Station',
       name,
       holds: ({ station }) => station === name,
     })),
-    ...WEEKDAYS.map((name, index): Group => ({
+    ...WEEKDAYS.map(({ number, fullName }): Group => ({
       by: 'Weekday',
-      name,
-      holds: ({ weekday }) => weekday === index + 1,
+      name: fullName,
+      holds: ({ weekday }) => weekday === number,
     })),
     ...keys.map((key): Group => ({
       by: 'Qualification',
@@ -55,13 +57,16 @@ function groupsOf(tx: Tx, totals: SpotTotal[]): Group[] {
 function coverageOf(totals: SpotTotal[]): Coverage {
   const filledHours = roundHours(sumOf(totals, 'filledHours'));
   const openHours = roundHours(sumOf(totals, 'openHours'));
-  const requiredHours = roundHours(filledHours + openHours);
+  const ineligibleHours = roundHours(sumOf(totals, 'ineligibleHours'));
+  const gapHours = roundHours(openHours + ineligibleHours);
+  const requiredHours = roundHours(filledHours + gapHours);
   return {
     requiredHours,
     filledHours,
     openHours,
-    // The open share is rounded up, so that only full coverage reads as 100.
-    percent: requiredHours > 0 ? (1000 - Math.ceil((1000 * openHours) / requiredHours)) / 10 : null,
+    ineligibleHours,
+    // The gaps' share is rounded up, so that only full coverage reads as 100.
+    percent: requiredHours > 0 ? (1000 - Math.ceil((1000 * gapHours) / requiredHours)) / 10 : null,
     optionalHours: roundHours(sumOf(totals, 'optionalHours')),
   };
 }

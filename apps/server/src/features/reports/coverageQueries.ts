@@ -13,6 +13,7 @@ export type SpotTotal = {
   requiredQuals: string[];
   filledHours: number;
   openHours: number;
+  ineligibleHours: number;
   optionalHours: number;
 };
 
@@ -22,8 +23,9 @@ export async function listSpotTotals(tx: Tx, filter: ReportFilter): Promise<Spot
       station,
       date_part('isodow', start at time zone ${tx.department.timezone}) as weekday,
       required_quals,
-      coalesce(sum(${spotHours}) filter (where required and assignee_id is not null), 0) as filled_hours,
+      coalesce(sum(${spotHours}) filter (where required and assignee_id is not null and flag is null), 0) as filled_hours,
       coalesce(sum(${spotHours}) filter (where required and assignee_id is null), 0) as open_hours,
+      coalesce(sum(${spotHours}) filter (where required and flag is not null), 0) as ineligible_hours,
       coalesce(sum(${spotHours}) filter (where not required and assignee_id is not null), 0) as optional_hours
     from scheduled_spots
     where not is_home_shift and ${startsDuring(hoursOf(tx, filter))}

@@ -4,14 +4,17 @@ import {
   type DownloadQuery,
   downloadTooLarge,
   downloadTooLong,
+  downloadUnderWay,
   type Report,
   type ReportColumn,
   type ReportRow,
   type ReportValue,
 } from '@rigseat/domain/admin';
 
+import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
 import type { Listing, Rows } from './listing';
+import { claimLargeDownload } from './queries';
 import type { SheetValue } from './sheet';
 import { writeCsv } from './writeCsv';
 import { writeXlsx } from './writeXlsx';
@@ -19,15 +22,21 @@ import { writeXlsx } from './writeXlsx';
 export type Download = { name: string; chunks: Buffer[] };
 
 const writers = { csv: writeCsv, xlsx: writeXlsx };
+// A file is made in memory, so those with more rows than this go one at a time.
+const MANY_ROWS = 10_000;
 
 /** The whole file is made before any is sent, so that none arrives cut short. */
 export async function makeDownload<Row extends ReportRow, Totals>(
+  tx: Tx,
   { name, title, columns }: Report<Row, Totals>,
   { rowCount, rows }: Listing<Row, Totals>,
   query: DownloadQuery,
 ): Promise<Download> {
   const { format } = query;
   if (rowCount > DOWNLOAD_LIMITS[format].rows) throw new Refused(downloadTooLong(format, rowCount));
+  if (rowCount > MANY_ROWS && !(await claimLargeDownload(tx))) {
+    throw new Refused(downloadUnderWay());
+  }
 
   const batches = readValues(rows, columns, format);
   return {

@@ -6,7 +6,7 @@ import { roundHours, sumOf } from './figures';
 import { listMemberHours, listMonthTotals, type MemberHours } from './hoursQueries';
 import { type Listing, rowsFrom } from './listing';
 
-type JudgedMonth = { name: string; shortfallOf(memberId: string): number };
+type JudgedMonth = { month: string; name: string; shortfallOf(memberId: string): number };
 
 export async function listHours(
   tx: Tx,
@@ -36,16 +36,21 @@ async function judgeMonths(tx: Tx, filter: ReportFilter): Promise<JudgedMonth[]>
   return [...byMonth].map(([month, totals]) => {
     const hoursByMember = new Map(totals.map(({ memberId, hours }) => [memberId, hours]));
     return {
+      month,
       name: formatDate(month, 'shortMonthAndYear'),
       shortfallOf: (memberId) => roundHours(minimum - (hoursByMember.get(memberId) ?? 0)),
     };
   });
 }
 
-function presentMember({ id, ...member }: MemberHours, months: JudgedMonth[]): HoursRow {
+function presentMember(
+  { id, firstMonth, ...member }: MemberHours,
+  months: JudgedMonth[],
+): HoursRow {
   // Those who cannot take a spot are not held to the minimum.
   const shortfalls = (member.status === 'Active' ? months : [])
-    .map((month) => ({ month: month.name, hours: month.shortfallOf(id) }))
+    .filter(({ month }) => !firstMonth || month >= firstMonth)
+    .map(({ name, shortfallOf }) => ({ month: name, hours: shortfallOf(id) }))
     .filter(({ hours }) => hours > 0);
   const isShort = shortfalls.length > 0;
   return {

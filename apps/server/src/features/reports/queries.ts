@@ -61,3 +61,11 @@ export function rowsOf<Row>(tx: Tx, query: Sql): Rows<Row> {
     },
   };
 }
+
+/** Held until the transaction ends. False while another of the department's transactions holds it. */
+export async function claimLargeDownload(tx: Tx): Promise<boolean> {
+  const { rows } = await sql`
+    select where pg_try_advisory_xact_lock(hashtext('download'), hashtext(${tx.department.id}))
+  `.execute(tx.db);
+  return rows.length > 0;
+}

@@ -59,7 +59,7 @@ function routesOf<Row extends ReportRow, Totals>(
       answer: z.custom<Download>(),
       async handle({ tx, query }) {
         await planForReports(tx.db);
-        return makeDownload(report, await list(tx, query), query);
+        return makeDownload(tx, report, await list(tx, query), query);
       },
       send: (response, { name, chunks }) => Readable.from(chunks).pipe(response.attachment(name)),
     }),

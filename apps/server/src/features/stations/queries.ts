@@ -1,11 +1,10 @@
 import { sql, type Updateable } from 'kysely';
 
 import type { Station } from '@rigseat/domain';
+import { compareNames } from '@rigseat/domain/admin';
 
 import type { Stations } from '../../db/tables';
 import type { Tx } from '../../db/transaction';
-
-const byName = new Intl.Collator('en-US', { numeric: true });
 
 export async function listStations(tx: Tx): Promise<Station[]> {
   const stations = await tx.db
@@ -13,7 +12,7 @@ export async function listStations(tx: Tx): Promise<Station[]> {
     .select(['id', 'name'])
     .where('removedAt', 'is', null)
     .execute();
-  return stations.sort((a, b) => byName.compare(a.name, b.name));
+  return stations.sort((a, b) => compareNames(a.name, b.name));
 }
 
 /** A name that is new adds the station, and one that was removed brings it back. */

@@ -19,9 +19,9 @@ function barsOf(rows: CoverageRow[], group: CoverageRow['by']): { name: string; 
 export function CoveragePage(): ReactNode {
   return (
     <ReportPage
-      description="How many of the required spots’ hours have someone on them."
+      description="How many of the required spots’ hours have an eligible member on them."
       empty={{ icon: CalendarX, title: 'No station shifts start on these days' }}
-      footnote="A part shift counts by its hours. A spot that needs two qualifications counts under both. Home Shifts are left out."
+      footnote="Ineligible hours are held by someone who no longer qualifies, such as a medic whose card runs out first. A part shift counts by its hours. A spot that needs two qualifications counts under both. Home Shifts are left out."
       report={coverageReport}
     >
       {({ totals, rows }) => (
@@ -32,6 +32,7 @@ export function CoveragePage(): ReactNode {
               { label: 'Required', value: totals.requiredHours, unit: ' h' },
               { label: 'Filled', value: totals.filledHours, unit: ' h' },
               { label: 'Open', value: totals.openHours, unit: ' h', tone: 'danger' },
+              { label: 'Ineligible', value: totals.ineligibleHours, unit: ' h', tone: 'danger' },
             ]}
           />
           <SimpleGrid cols={{ base: 1, lg: 3 }} spacing="sm">

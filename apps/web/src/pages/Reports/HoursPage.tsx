@@ -11,7 +11,12 @@ import { ReportPage } from './ReportPage';
 const COUNTING =
   'A spot counts on the day when it starts. Worked hours run from clock-in to the reported end or, without one, to the end of the spot.';
 const MINIMUM =
-  'The minimum is judged on an active member’s scheduled station hours, over the whole of each month that these days touch.';
+  'The minimum is judged on an active member’s scheduled station hours, over the whole of each month that these days touch, from the month when they were added.';
+
+const withoutMinimum = {
+  ...hoursReport,
+  columns: hoursReport.columns.filter(({ key }) => key !== 'shortHours' && key !== 'shortMonths'),
+};
 
 export function HoursPage(): ReactNode {
   const minimum = useSession().department.monthlyMinimumHours;
@@ -21,7 +26,7 @@ export function HoursPage(): ReactNode {
       description="Each member’s station hours, scheduled and worked, with Home Shifts apart."
       empty={{ icon: Clock, title: 'Nobody is on the roster' }}
       footnote={minimum === null ? COUNTING : `${COUNTING} ${MINIMUM}`}
-      report={hoursReport}
+      report={minimum === null ? withoutMinimum : hoursReport}
     >
       {({ totals, rows }) => (
         <>

@@ -8,6 +8,7 @@ const coverageSchema = z.object({
   requiredHours: z.number(),
   filledHours: z.number(),
   openHours: z.number(),
+  ineligibleHours: z.number().describe('Held by a member who is no longer eligible'),
   percent: z.number().nullable().describe('Null where no hours are required'),
   optionalHours: z.number().describe('Filled hours of spots that are not required'),
 });
@@ -26,6 +27,7 @@ export const coverageReport = declareReport({
     { key: 'requiredHours', heading: 'Required hours', kind: 'hours' },
     { key: 'filledHours', heading: 'Filled', kind: 'hours' },
     { key: 'openHours', heading: 'Open', kind: 'hours' },
+    { key: 'ineligibleHours', heading: 'Ineligible', kind: 'hours' },
     { key: 'optionalHours', heading: 'Optional, filled', kind: 'hours' },
   ],
 });

@@ -36,3 +36,10 @@ export function downloadTooLong(format: Format, rowCount: number): Reason {
 export function downloadTooLarge(format: Format): Reason {
   return pastLimit(format, `${DOWNLOAD_LIMITS[format].characters / 1_000_000} million characters`);
 }
+
+export function downloadUnderWay(): Reason {
+  return {
+    code: 'download_under_way',
+    message: 'Another large download is being made for your department. Try again in a moment.',
+  };
+}

@@ -3,6 +3,9 @@ import Papa from 'papaparse';
 import { readSheet } from 'read-excel-file/node';
 import { expect, test } from 'vitest';
 
+import { world } from '../../../../test/harness';
+import { inDepartment } from '../../../db/transaction';
+import { claimLargeDownload } from '../queries';
 import { aRoster, fillHistory, workDay } from './builders';
 
 const FORMULA_NOTE = '=SUM(A1,\n"2")<script>alert(1)</script>';
@@ -100,4 +103,20 @@ test.each([
   expect(JSON.parse(body).message).toBe(
     `One .xlsx download holds at most ${limit}. Download the CSV, or choose fewer days.`,
   );
+});
+
+test("a large download is refused while another of the department's is being made", async () => {
+  const { department, download } = await aRoster();
+  await fillHistory(department, 10_001);
+
+  const { status } = await inDepartment(
+    world.services,
+    { departmentId: department.id },
+    async (tx) => {
+      await claimLargeDownload(tx);
+      return download('history', 'csv');
+    },
+  );
+
+  expect(status).toBe(429);
 });

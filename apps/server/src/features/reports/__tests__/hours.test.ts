@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { at, world } from '../../../../test/harness';
+import { apply } from '../../rosterImport/__tests__/uploads';
 import { aRoster, clockIn, fileReport, MAY, workDay } from './builders';
 
 async function junesRow(read, days = {}) {
@@ -147,4 +148,18 @@ test('an inactive member is not held to the minimum', async () => {
   await department.openSpot();
 
   expect(await junesRow(read)).toMatchObject({ status: 'Inactive', shortHours: null });
+});
+
+test.each([
+  ['added', (admin) => admin.post('/members', { displayName: 'Wes Harlan' })],
+  ['imported', (admin) => apply(admin, 'Name\nWes Harlan')],
+])('a member who was %s in June is not short in May', async (_how, addWes) => {
+  const { department, admin, read } = await aRoster({ monthlyMinimumHours: 24 });
+  await department.openSpot({ start: '2027-05-10 07:00', end: '2027-05-10 19:00' });
+  await department.openSpot();
+  await addWes(admin);
+
+  const { rows } = await read('hours', { from: '2027-05-01', search: 'wes' });
+
+  expect(rows).toMatchObject([{ shortMonths: 'Jun 2027' }]);
 });

@@ -32,11 +32,22 @@ describe('coverage', () => {
     expect(linesOf(await read('coverage'))).toEqual([
       'Station 1 100',
       'Station 2 0',
-      'Saturday 100',
       'Sunday 0',
+      'Saturday 100',
       'EMT 75',
       'Firefighter 100',
     ]);
+  });
+
+  test('a medic whose card runs out before the shift covers none of it', async () => {
+    const { department, admin, june, read } = await aRoster({}, { qualifications: ['medic'] });
+    await department.spotHeldBy(june, { requiredQuals: ['medic'] });
+
+    await admin.put(`/members/${june.id}/certifications`, {
+      certifications: [{ qualification: 'medic', expiresOn: '2027-06-10' }],
+    });
+
+    expect((await read('coverage')).totals).toMatchObject({ ineligibleHours: 12, percent: 0 });
   });
 
   test('optional spots and Home Shifts fill no required hours', async () => {
