@@ -29,6 +29,8 @@ export function connect(
     connectionString: databaseUrl,
     max: 20,
     connectionTimeoutMillis: 3000,
+    // A connection's prepared statements go with it, and pg would close it after ten seconds.
+    idleTimeoutMillis: 120_000,
     ...options,
   });
 

@@ -31,42 +31,43 @@ type Lists = {
 };
 
 // One pass over each table, in one statement. A subquery per member is far slower for a whole roster.
+// It names its own columns, to spare CamelCasePlugin a copy of thousands of rows.
 async function readLists(tx: Tx, hours: Hours, memberIds?: string[]): Promise<Lists | undefined> {
   const { start, end } = hours;
   const isChosen = (column: string) =>
     memberIds ? sql`${sql.ref(column)} = any(${memberIds})` : sql`true`;
   const isHeldByChosen = memberIds
-    ? isChosen('assigneeId')
+    ? isChosen('assignee_id')
     : sql`assignee_id is not null and ${isShiftDuring(hours)}`;
 
   const { rows } = await sql<Lists>`
     with chosen as (
-      select id, display_name, active, account_id is not null as can_sign_in, qualifications
+      select id, display_name as "displayName", active, account_id is not null as "canSignIn", qualifications
       from members where removed_at is null and ${isChosen('id')}
       order by display_name, id
     ), certification as (
-      select member_id, qualification, expires_on, source, withdrawn_on
-      from certifications where ${isChosen('memberId')}
+      select member_id as "memberId", qualification, source, expires_on as "expiresOn", withdrawn_on as "withdrawnOn"
+      from certifications where ${isChosen('member_id')}
     ), held as (
       select
-        assignee_id as member_id, id, shift_id, shift_name, is_home_shift,
-        as_instant(start) as start, as_instant("end") as "end"
+        assignee_id as "memberId", id, shift_id as "shiftId", shift_name as "shiftName",
+        is_home_shift as "isHomeShift", as_instant(start) as start, as_instant("end") as "end"
       from scheduled_spots where ${isHeldByChosen} and "end" > ${start} and start < ${end}
       order by scheduled_spots."end"
     ), elsewhere as (
-      select member_id, as_instant(starts_at) as start, as_instant(ends_at) as "end"
+      select member_id as "memberId", as_instant(starts_at) as start, as_instant(ends_at) as "end"
       from busy_elsewhere(array(select id from chosen), ${start}, ${end})
     ), absence as (
-      select member_id, as_instant(starts_at) as start, as_instant(ends_at) as "end"
-      from absences where ${isChosen('memberId')} and ends_at > ${start} and starts_at < ${end}
+      select member_id as "memberId", as_instant(starts_at) as start, as_instant(ends_at) as "end"
+      from absences where ${isChosen('member_id')} and ends_at > ${start} and starts_at < ${end}
     )
     select
       (select coalesce(json_agg(chosen), '[]') from chosen) as members,
       (select coalesce(json_agg(certification), '[]') from certification) as certifications,
-      (select coalesce(json_agg(held), '[]') from held) as held_spots,
-      (select coalesce(json_agg(elsewhere), '[]') from elsewhere) as busy_elsewhere,
-      (select coalesce(json_agg(absence), '[]') from absence) as marked_out
-  `.execute(tx.db);
+      (select coalesce(json_agg(held), '[]') from held) as "heldSpots",
+      (select coalesce(json_agg(elsewhere), '[]') from elsewhere) as "busyElsewhere",
+      (select coalesce(json_agg(absence), '[]') from absence) as "markedOut"
+  `.execute(tx.db.withoutPlugins());
   return rows[0];
 }
 

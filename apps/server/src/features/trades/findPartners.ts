@@ -11,10 +11,11 @@ import {
 
 import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
+import { listSpotsEndingAfter } from '../duty/queries';
 import { canBeAsked, loadCandidates, refusalFor } from '../eligibility/candidates';
 import { findPart } from '../parts/findPart';
 import type { Caller } from '../sessions/authenticate';
-import { listSpotsHeldBy, type SpotRow } from '../spots/queries';
+import type { SpotRow } from '../spots/queries';
 import { summarize } from '../spots/summarize';
 import { findExchangeRefusal } from './judge';
 import { canStillBeTraded } from './offerSpot';
@@ -57,7 +58,7 @@ export async function findSwapChoices(
   { spotId, partnerId, part }: { spotId: string; partnerId: string; part: Part },
 ): Promise<SwapChoices> {
   const spot = await ownHours(tx, caller, spotId, part);
-  const theirs = await listSpotsHeldBy(tx, [partnerId]);
+  const theirs = await listSpotsEndingAfter(tx, partnerId, tx.now);
   const liveTrades = await listLiveTradesOn(
     tx,
     theirs.map(({ id }) => id),
