@@ -25,6 +25,24 @@ test("the server's refusal of an address shows under its field", async ({ page, 
   );
 });
 
+test('a new phone number does not give back a qualification that was taken away meanwhile', async ({
+  page,
+  department,
+}) => {
+  const june = await department.invitee({ qualifications: ['medic'] });
+  await openAs(page, department.admin, 'roster');
+  await chooseAction(page, 'June Park', 'Edit');
+  await department.admin.patch(`/members/${june.id}`, { qualifications: [] });
+
+  await field(page, 'Phone').fill('555-0101');
+  await confirm(page, 'Save');
+
+  expect(await department.admin.get(`/members/${june.id}`)).toMatchObject({
+    phone: '555-0101',
+    qualifications: [],
+  });
+});
+
 test('a date that is half typed does not erase the one on file', async ({ page, department }) => {
   await department.invitee();
   await openAs(page, department.admin, 'roster');

@@ -1,16 +1,37 @@
+import { useState } from 'react';
+
 import { useSession } from '@/context/SessionContext';
 import * as members from '@/data/services/members';
 import { countOf } from '@rigseat/domain';
-import type { CertificationsBody, Invited, Member, MemberBody } from '@rigseat/domain/admin';
+import {
+  type CertificationsBody,
+  type Invited,
+  type Member,
+  type MemberBody,
+  type MemberChanges,
+  memberChangesSchema,
+} from '@rigseat/domain/admin';
 
 import { useWrite, type Write } from '../useWrite';
 
-/** Without an id it adds a member. */
-export function useSaveMember(id?: string): Write<MemberBody, Member> {
+/** Sending the rest too could give back a qualification that another admin has just taken away. */
+function changesTo(before: MemberBody, after: MemberBody): MemberChanges {
+  const fields = memberChangesSchema.keyof().options;
+  const changed = fields.filter(
+    (field) => JSON.stringify(before[field]) !== JSON.stringify(after[field]),
+  );
+  return Object.fromEntries(changed.map((field) => [field, after[field]]));
+}
+
+/** Without a member it adds one. */
+export function useSaveMember(member?: Member): Write<MemberBody, Member> {
+  const [before] = useState(member);
   return useWrite({
     send: (api, body: MemberBody) =>
-      id ? members.changeMember(api, id, body) : members.addMember(api, body),
-    success: ({ displayName }) => `${displayName} ${id ? 'saved' : 'is on the roster'}`,
+      before
+        ? members.changeMember(api, before.id, changesTo(before, body))
+        : members.addMember(api, body),
+    success: ({ displayName }) => `${displayName} ${before ? 'saved' : 'is on the roster'}`,
   });
 }
 

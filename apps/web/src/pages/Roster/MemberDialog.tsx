@@ -41,7 +41,7 @@ const ROLES: { value: Role; label: string; duties: string }[] = [
 
 export function MemberDialog({ member, onClose }: Props): ReactNode {
   const { department } = useSession();
-  const save = useSaveMember(member?.id);
+  const save = useSaveMember(member);
   const form = useForm<MemberBody>({
     resolver: zodResolver(memberBodySchema.omit({ active: true })),
     defaultValues: member ?? NEW_MEMBER,
