@@ -12,6 +12,10 @@ body {
   outline-color: var(--accent);
 }
 
+@page {
+  margin: 9mm;
+}
+
 @media print {
   .screen-only {
     display: none !important;

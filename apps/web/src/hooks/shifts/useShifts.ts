@@ -15,6 +15,8 @@ export function useLaterShifts(shiftId: string): Read<LaterShifts> {
   return useRead({
     queryKey: queryKeys.laterShifts(shiftId),
     read: (api) => countLaterShifts(api, shiftId),
+    // Read anew for each dialog, and never refreshed: once cancelled, the shift is not found.
+    staleTime: 'static',
     gcTime: 0,
   });
 }

@@ -1,7 +1,14 @@
 import type { CrewedShift } from '@/data/services/shifts';
 import { groupBy } from '@rigseat/domain';
+import { compareNames } from '@rigseat/domain/admin';
 
+/** Shifts that start together go by name, so that they keep their places from day to day. */
 export function byStation(shifts: CrewedShift[]): [string, CrewedShift[]][] {
-  const groups = [...groupBy(shifts, ({ station }) => station)];
-  return groups.sort(([a], [b]) => a.localeCompare(b, 'en-US', { numeric: true }));
+  const sorted = shifts.toSorted(
+    (a, b) =>
+      compareNames(a.station, b.station) ||
+      a.start.localeCompare(b.start) ||
+      compareNames(a.name, b.name),
+  );
+  return [...groupBy(sorted, ({ station }) => station)];
 }

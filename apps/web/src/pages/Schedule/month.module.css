@@ -135,7 +135,6 @@
 
 @page month {
   size: landscape;
-  margin: 9mm;
 }
 
 @media print {

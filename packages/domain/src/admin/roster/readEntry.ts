@@ -2,7 +2,6 @@ import type { z } from 'zod';
 
 import { emailSchema, nameSchema } from '../../api/fields';
 import type { Role } from '../../api/me';
-import { countOf } from '../../wording';
 import { phoneSchema } from '../members';
 import { isFormulaError, LONGEST_CELL, quote, saysNothing, type SheetRow } from './cells';
 import { cellOf, columnsFor } from './columns';
@@ -103,7 +102,7 @@ function checkCells({ row, layout, faults }: RowReading): void {
     }
     if (cell.length > LONGEST_CELL) {
       faults.add(
-        `The cell under ${heading} can hold at most ${countOf(LONGEST_CELL, 'character')}.`,
+        `The cell under ${heading} can hold at most ${LONGEST_CELL.toLocaleString('en-US')} characters.`,
       );
     }
   }

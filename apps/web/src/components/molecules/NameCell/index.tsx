@@ -11,7 +11,7 @@ export function NameCell({ name, icon, detail, children }: Props): ReactNode {
   return (
     <Group gap="sm" wrap="nowrap">
       {icon ? <IconAvatar icon={icon} size={36} /> : <Initials name={name} />}
-      <Box style={{ overflowWrap: 'anywhere' }}>
+      <Box miw={{ md: '13rem' }} style={{ overflowWrap: 'anywhere' }}>
         <Text fw={600}>{name}</Text>
         {detail && (
           <Text c="quiet" size="sm">

@@ -18,7 +18,7 @@ export function SectionCard({ title, description, icon, actions, children }: Pro
       <Stack>
         <Group gap="sm">
           {icon && <IconAvatar icon={icon} />}
-          <Box flex="1 1 10rem" miw={0}>
+          <Box flex="1 1 8rem" miw={0}>
             <Title order={2} size="h3">
               {title}
             </Title>

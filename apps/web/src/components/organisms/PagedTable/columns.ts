@@ -1,6 +1,8 @@
 import type { MantineBreakpoint } from '@mantine/core';
 import type { ReactNode } from 'react';
 
+import { compareNames } from '@rigseat/domain/admin';
+
 export type Column<Row> = {
   heading: string;
   /** For a column of buttons, whose heading only a screen reader needs. */
@@ -17,11 +19,9 @@ export function actionsColumn<Row>(cell: (row: Row) => ReactNode): Column<Row> {
 
 export type Sorting = { heading: string; direction: 'ascending' | 'descending' };
 
-const collator = new Intl.Collator('en-US', { numeric: true });
-
 function compare(a: number | string, b: number | string): number {
   if (typeof a === 'number' && typeof b === 'number') return a - b;
-  return collator.compare(String(a), String(b));
+  return compareNames(String(a), String(b));
 }
 
 export function sortRows<Row>(rows: Row[], columns: Column<Row>[], sorting: Sorting | null): Row[] {
