@@ -50,7 +50,7 @@ function presentMember(
   // Those who cannot take a spot are not held to the minimum.
   const shortfalls = (member.status === 'Active' ? months : [])
     .filter(({ month }) => !firstMonth || month >= firstMonth)
-    .map(({ name, shortfallOf }) => ({ month: name, hours: shortfallOf(id) }))
+    .map(({ name, shortfallOf }) => ({ name, hours: shortfallOf(id) }))
     .filter(({ hours }) => hours > 0);
   const isShort = shortfalls.length > 0;
   return {
@@ -59,6 +59,6 @@ function presentMember(
     workedHours: roundHours(member.workedHours),
     homeHours: roundHours(member.homeHours),
     shortHours: isShort ? roundHours(sumOf(shortfalls, 'hours')) : null,
-    shortMonths: isShort ? shortfalls.map(({ month }) => month).join(', ') : null,
+    shortMonths: isShort ? shortfalls.map(({ name }) => name).join(', ') : null,
   };
 }

@@ -57,12 +57,12 @@ async function addQualifications(
   caller: Caller,
   additions: RosterPreview['newQualifications'],
 ): Promise<Tx> {
-  const qualifications = [...tx.department.qualifications];
-  const widened = { ...tx, department: { ...tx.department, qualifications } };
+  let { department } = tx;
   for (const { name } of additions) {
-    qualifications.push(await addQualification(widened, caller, { name }));
+    const added = await addQualification({ ...tx, department }, caller, { name });
+    department = { ...department, qualifications: [...department.qualifications, added] };
   }
-  return widened;
+  return { ...tx, department };
 }
 
 async function savePlan(tx: Tx, members: PlannedMember[]): Promise<void> {

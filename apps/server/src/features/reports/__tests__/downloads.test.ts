@@ -1,7 +1,7 @@
 import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { readSheet } from 'read-excel-file/node';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { world } from '../../../../test/harness';
 import { inDepartment } from '../../../db/transaction';
@@ -25,7 +25,7 @@ async function aMemberNamed(displayName) {
   return roster;
 }
 
-test.each([
+describe.each([
   'hours',
   'coverage',
   'shift-reports',
@@ -33,15 +33,23 @@ test.each([
   'trades',
   'certifications',
   'history',
-])('the name =1+1 stays text in both downloads of %s', async (name) => {
-  const { download } = await aMemberNamed('=1+1');
+])('in %s, the name =1+1', (name) => {
+  test('stays text in the CSV', async () => {
+    const { download } = await aMemberNamed('=1+1');
 
-  const { body: csv } = await download(name, 'csv');
-  const { body: workbook } = await download(name, 'xlsx');
+    const { body } = await download(name, 'csv');
 
-  expect(parseCsv(csv).flat()).toContain("'=1+1");
-  expect((await readSheet(workbook)).flat()).toContain('=1+1');
-  expect(strFromU8(unzipSync(workbook)['xl/worksheets/sheet1.xml'])).not.toContain('<f>');
+    expect(parseCsv(body).flat()).toContain("'=1+1");
+  });
+
+  test('stays text in the workbook', async () => {
+    const { download } = await aMemberNamed('=1+1');
+
+    const { body } = await download(name, 'xlsx');
+
+    expect((await readSheet(body)).flat()).toContain('=1+1');
+    expect(strFromU8(unzipSync(body)['xl/worksheets/sheet1.xml'])).not.toContain('<f>');
+  });
 });
 
 test('a note that holds a formula of two lines stays one cell of text in a CSV', async () => {
