@@ -39,8 +39,8 @@ await loadSample(services);
 // The mail that loading the sample causes would push the logins off the screen.
 await runOnce(workerOptions({ ...services, mailer: { send: async () => {} } }, { mailAlerts }));
 
-// The preview is a page from another port, and needs the Date header to set its clock.
-const allowPreview = cors({ exposedHeaders: ['Date'], maxAge: 3600 });
+// The preview is a page from another port, which may read only the headers named here.
+const allowPreview = cors({ exposedHeaders: ['Date', 'ETag'], maxAge: 3600 });
 const app = express().use(allowPreview, buildApp(services));
 await startServer(services, { app, io, port: Number(PORT), runsJobs: true });
 

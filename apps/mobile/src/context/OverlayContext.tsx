@@ -21,14 +21,13 @@ export function OverlayHost({ children }: Props): ReactNode {
   );
 }
 
-export function useCoversScreen(isOpen: boolean): void {
+export function useCoversScreen(): void {
   const changeCount = use(OverlayContext);
 
   useEffect(() => {
-    if (!isOpen) return;
     changeCount(1);
     return () => changeCount(-1);
-  }, [changeCount, isOpen]);
+  }, [changeCount]);
 }
 
 const styles = StyleSheet.create({

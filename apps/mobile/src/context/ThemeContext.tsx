@@ -7,22 +7,22 @@ import { useStoreSelector } from '@/store';
 
 type Props = { children: ReactNode };
 
-const ThemeContext = createContext<ThemeName>('dark');
+const ThemeNameContext = createContext<ThemeName>('dark');
 
 export function AppThemeProvider({ children }: Props): ReactNode {
   const name = useStoreSelector((state) => state.preferences.theme);
   const paperTheme = useMemo(() => toPaperTheme(name), [name]);
 
   return (
-    <ThemeContext value={name}>
+    <ThemeNameContext value={name}>
       <StatusBar barStyle={name === 'dark' ? 'light-content' : 'dark-content'} />
       <PaperProvider theme={paperTheme}>{children}</PaperProvider>
-    </ThemeContext>
+    </ThemeNameContext>
   );
 }
 
 export function useThemeName(): ThemeName {
-  return use(ThemeContext);
+  return use(ThemeNameContext);
 }
 
 export function useColors(): Palette {

@@ -6,7 +6,7 @@ import { refusalSchema } from '@rigseat/domain';
 
 import { Refused, Unreachable } from './errors';
 
-const TIMEOUT_MS = 10_000;
+const LONGEST_WAIT_MS = 10_000;
 
 export type Api = AxiosInstance;
 
@@ -38,7 +38,7 @@ export function createApi({
 }: Options): Api {
   const api = axios.create({
     baseURL: serverUrl,
-    timeout: TIMEOUT_MS,
+    timeout: LONGEST_WAIT_MS,
     headers: { Authorization: token && `Bearer ${token}`, 'X-Department-Id': departmentId },
   });
 

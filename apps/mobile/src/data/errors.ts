@@ -24,6 +24,11 @@ export class Unreachable extends Error {
   }
 }
 
+/** Trying again would not help. An ended session, or a busy or broken server, is no verdict. */
+export function isVerdict(error: unknown): error is Refused {
+  return error instanceof Refused && error.status < 500 && ![401, 429].includes(error.status);
+}
+
 export function describeError(error: Error): string {
   const isOurs = error instanceof Refused || error instanceof Unreachable;
   return isOurs ? error.message : 'Something went wrong. Try again.';

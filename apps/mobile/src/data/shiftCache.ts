@@ -1,6 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import {
+  type AssignmentList,
+  type ClockIn,
   homeShiftsBeside,
   type MonthSchedule,
   type Shift,
@@ -30,19 +32,46 @@ export function findShiftInMonths(
   return undefined;
 }
 
-/** Shows a write's answer wherever the shift is drawn. */
-export function storeShift(queryClient: QueryClient, changed: Shift): void {
-  const isChanged = (shift: Shift) => shift.id === changed.id;
-  const swapIn = (shifts: Shift[]) => shifts.map((shift) => (isChanged(shift) ? changed : shift));
+/** Changes a shift wherever it is drawn. */
+function changeShift(
+  queryClient: QueryClient,
+  shiftId: string,
+  change: (shift: Shift) => Shift,
+): void {
+  const isChanged = (shift: Shift) => shift.id === shiftId;
+  const swapIn = (shifts: Shift[]) =>
+    shifts.map((shift) => (isChanged(shift) ? change(shift) : shift));
 
+  // The month loses its ETag, since it is no longer the one that the server sent.
   queryClient.setQueriesData<MonthSchedule>({ queryKey: queryKeys.months }, (month) =>
     month?.shifts.some(isChanged) ? { shifts: swapIn(month.shifts) } : undefined,
   );
 
   queryClient.setQueriesData<ShiftDetail>({ queryKey: queryKeys.shifts }, (detail) => {
-    if (detail && isChanged(detail)) return { ...detail, ...changed };
+    if (detail && isChanged(detail)) return { ...detail, ...change(detail) };
     if (detail?.homeShifts.some(isChanged))
       return { ...detail, homeShifts: swapIn(detail.homeShifts) };
     return undefined;
   });
+}
+
+export function storeShift(queryClient: QueryClient, changed: Shift): void {
+  changeShift(queryClient, changed.id, () => changed);
+}
+
+/** The signal may end at the station's door, and a report can be written only after a clock-in. */
+export function storeClockIn(
+  queryClient: QueryClient,
+  { spotId, at }: ClockIn,
+  { shiftId }: { shiftId: string },
+): void {
+  function clockedIn<Spot extends { id: string }>(spots: Spot[]): Spot[] {
+    return spots.map((spot) => (spot.id === spotId ? { ...spot, clockedInAt: at } : spot));
+  }
+
+  changeShift(queryClient, shiftId, (shift) => ({ ...shift, spots: clockedIn(shift.spots) }));
+  queryClient.setQueryData<AssignmentList>(
+    queryKeys.upcomingShifts,
+    (list) => list && { assignments: clockedIn(list.assignments) },
+  );
 }

@@ -1,4 +1,4 @@
-import { useUnreadCount } from './alerts/useAlerts';
+import { useUnreadAlertCount } from './alerts/useAlerts';
 import { useMyDrafts } from './reports/useDrafts';
 import { useApprovalCount, useGiveaways } from './trades/useTradeLists';
 
@@ -9,6 +9,6 @@ export function useTabCounts(): { myShifts: number; giveaways: number; alerts: n
   return {
     myShifts: useMyDrafts().length,
     giveaways: offers.filter((offer) => !offer.refusal).length + useApprovalCount(),
-    alerts: useUnreadCount(),
+    alerts: useUnreadAlertCount(),
   };
 }

@@ -14,7 +14,7 @@ type Options<Input, Answer> = {
   /** What the write may have changed. The whole schedule, unless it says otherwise. */
   refreshes?: QueryKey;
   /** Puts the answer into the cache. Without it, the write stays busy until the refresh is in. */
-  store?: (queryClient: QueryClient, answer: Answer) => void;
+  store?: (queryClient: QueryClient, answer: Answer, input: Input) => void;
 };
 
 export type Write<Input, Answer> = Request<Input, Answer> & {
@@ -40,7 +40,7 @@ export function useWrite<Input = void, Answer = unknown>({
       throw error;
     });
 
-    store?.(queryClient, answer);
+    store?.(queryClient, answer, input);
     const refreshed = refresh();
     if (!store) await refreshed;
 

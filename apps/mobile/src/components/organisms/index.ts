@@ -27,6 +27,7 @@ export * from './MonthGrid';
 export * from './MyTradeCard';
 export * from './PartHoursField';
 export * from './PermissionPrompt';
+export * from './ReasonSheet';
 export * from './ReportCard';
 export * from './ReportFields';
 export * from './ShiftSummaryCard';

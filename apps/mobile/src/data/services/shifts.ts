@@ -2,12 +2,21 @@ import type { AssignBody, MonthSchedule, Shift, ShiftDetail } from '@rigseat/dom
 
 import type { Api } from '../client';
 
+export type TaggedMonth = MonthSchedule & { etag?: string };
+
+/** The system's cache may keep no answer, so the app itself asks whether the month that it holds has changed. */
 export async function fetchMonth(
   api: Api,
   month: string,
   station: string | null,
-): Promise<MonthSchedule> {
-  return (await api.get<MonthSchedule>(`/months/${month}`, { params: { station } })).data;
+  held: TaggedMonth | undefined,
+): Promise<TaggedMonth> {
+  const { status, data, headers } = await api.get<MonthSchedule>(`/months/${month}`, {
+    params: { station },
+    headers: { 'If-None-Match': held?.etag },
+    validateStatus: (code) => code === 200 || code === 304,
+  });
+  return held && status === 304 ? held : { ...data, etag: headers.etag };
 }
 
 export async function fetchShift(api: Api, shiftId: string): Promise<ShiftDetail> {

@@ -21,7 +21,7 @@ export function useAlerts(): UseInfiniteQueryResult<InfiniteData<AlertPage>> {
   });
 }
 
-export function useUnreadCount(): number {
+export function useUnreadAlertCount(): number {
   return useAlerts().data?.pages[0]?.unreadCount ?? 0;
 }
 

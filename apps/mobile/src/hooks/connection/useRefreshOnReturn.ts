@@ -2,7 +2,7 @@ import { type Query, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
-import { Unreachable } from '@/data/errors';
+import { isVerdict } from '@/data/errors';
 import { useWholeStore } from '@/store';
 import { retryStarted, signalLost } from '@/store/slices/connection';
 import { onForeground } from '@/utils/onForeground';
@@ -36,7 +36,8 @@ export function useRefreshOnReturn(): void {
   useEffect(() => onForeground(readAgain), [readAgain]);
 
   useEffect(() => {
-    const isWaiting = ({ state }: Query) => isOffline || state.error instanceof Unreachable;
+    const isWaiting = ({ state }: Query) =>
+      isOffline || (state.error !== null && !isVerdict(state.error));
     const timer = setInterval(() => readAgain(isWaiting), RETRY_MS);
     return () => clearInterval(timer);
   }, [isOffline, readAgain]);

@@ -1,14 +1,15 @@
 import { useDepartment } from '@/context/DepartmentContext';
 import { clockIn } from '@/data/services/duty';
-import { type ClockIn, formatTime } from '@rigseat/domain';
+import { storeClockIn } from '@/data/shiftCache';
+import { type ClockIn, formatTime, type SpotSummary } from '@rigseat/domain';
 
 import { useWrite, type Write } from '../useWrite';
 
-/** `run` takes the spot's id. */
-export function useClockIn(): Write<string, ClockIn> {
+export function useClockIn(): Write<SpotSummary, ClockIn> {
   const { timezone } = useDepartment();
   return useWrite({
-    send: clockIn,
+    send: (api, spot: SpotSummary) => clockIn(api, spot.id),
+    store: storeClockIn,
     success: ({ at }) => `You clocked in at ${formatTime(at, timezone)}`,
   });
 }

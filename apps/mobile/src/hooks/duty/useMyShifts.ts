@@ -17,11 +17,14 @@ export function useUpcomingShifts(): UseQueryResult<AssignmentList> {
   return useQuery({ queryKey: queryKeys.upcomingShifts, queryFn: () => fetchUpcomingShifts(api) });
 }
 
-export function usePastShifts(): UseInfiniteQueryResult<InfiniteData<AssignmentPage>> {
+export function usePastShifts({ enabled = true } = {}): UseInfiniteQueryResult<
+  InfiniteData<AssignmentPage>
+> {
   const api = useApi();
   return useInfiniteQuery({
     queryKey: queryKeys.pastShifts,
     queryFn: ({ pageParam }) => fetchPastShifts(api, pageParam),
+    enabled,
     ...byCursor,
   });
 }

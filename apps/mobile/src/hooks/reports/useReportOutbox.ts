@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useApi } from '@/context/ApiContext';
-import { Refused } from '@/data/errors';
+import { isVerdict } from '@/data/errors';
 import { queryKeys } from '@/data/queryKeys';
 import { fileReport } from '@/data/services/duty';
 import { useStoreDispatch, useStoreSelector } from '@/store';
@@ -14,11 +14,6 @@ import { useIsOffline } from '../connection/useIsOffline';
 import { useMyDrafts } from './useDrafts';
 
 const RETRY_MS = 30_000;
-
-/** An ended session, or a server that is busy or broken, says nothing about the report. */
-function isVerdict(error: unknown): error is Refused {
-  return error instanceof Refused && error.status < 500 && ![401, 429].includes(error.status);
-}
 
 /** Sends each submitted report until the server takes or refuses it. The server files a repeat once. */
 export function useReportOutbox(): void {

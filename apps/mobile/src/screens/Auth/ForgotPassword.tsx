@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button, Card } from '@/components/atoms';
-import { EmptyState, FormField, InlineRefusal } from '@/components/molecules';
+import { BlankSlate, FormField, InlineRefusal } from '@/components/molecules';
 import { WelcomeScreen } from '@/components/templates';
 import { requestPasswordReset } from '@/data/services/auth';
 import { useRequest } from '@/hooks/useRequest';
@@ -33,7 +33,7 @@ export function ForgotPasswordScreen({
     >
       {sentTo ? (
         <Card>
-          <EmptyState
+          <BlankSlate
             hint={`If ${sentTo} has an account, a link is on its way.`}
             icon={MailCheck}
             title="Check your e-mail"

@@ -2,11 +2,11 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/atoms';
-import { EmptyState, InlineRefusal } from '@/components/molecules';
+import { BlankSlate, InlineRefusal } from '@/components/molecules';
 import { AlertCard } from '@/components/organisms';
 import { QueryList, TabScreen } from '@/components/templates';
 import { useDepartment } from '@/context/DepartmentContext';
-import { useAlerts, useMarkAllRead, useUnreadCount } from '@/hooks/alerts/useAlerts';
+import { useAlerts, useMarkAllRead, useUnreadAlertCount } from '@/hooks/alerts/useAlerts';
 import { useNow } from '@/hooks/time/useNow';
 import { describeAge, describeDay } from '@/utils/alertTimes';
 
@@ -14,7 +14,7 @@ export function AlertsScreen(): ReactNode {
   const { timezone } = useDepartment();
   const now = useNow();
   const query = useAlerts();
-  const unreadCount = useUnreadCount();
+  const unreadCount = useUnreadAlertCount();
   const markAllRead = useMarkAllRead();
 
   return (
@@ -35,7 +35,7 @@ export function AlertsScreen(): ReactNode {
     >
       <QueryList
         empty={
-          <EmptyState
+          <BlankSlate
             hint="Reminders, open spots and calls for help arrive here."
             icon={Bell}
             title="No alerts yet"

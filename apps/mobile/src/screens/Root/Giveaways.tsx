@@ -1,7 +1,7 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { type ReactNode, useState } from 'react';
 
-import { EmptyState } from '@/components/molecules';
+import { BlankSlate } from '@/components/molecules';
 import {
   ApprovalsLink,
   GiveawayCard,
@@ -30,7 +30,7 @@ export function GiveawaysScreen(): ReactNode {
     <TabScreen query={query} title="Giveaways">
       <QueryList
         empty={
-          <EmptyState
+          <BlankSlate
             hint="When someone gives a shift away, you can pick it up here."
             icon={ArrowLeftRight}
             title="No shifts on offer"

@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
 import { AppText, Button, Card } from '@/components/atoms';
-import { EmptyState, IconLine, InlineRefusal } from '@/components/molecules';
+import { BlankSlate, IconLine, InlineRefusal } from '@/components/molecules';
 import { CalendarLinkActions } from '@/components/organisms';
 import { QueryScroll, StackScreen } from '@/components/templates';
 import { useCalendarLink, useCreateCalendarLink } from '@/hooks/settings/useCalendarLink';
@@ -17,7 +17,7 @@ export function CalendarSubscriptionScreen(): ReactNode {
       <QueryScroll query={query} skeletonHeights={[180, 44]}>
         {({ url }) => (
           <>
-            <EmptyState
+            <BlankSlate
               hint="A private link keeps your calendar in step with your shifts, in all your departments."
               icon={CalendarSync}
               title="Your shifts in your own calendar"

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
 import { AppText, Button } from '@/components/atoms';
-import { EmptyState } from '@/components/molecules';
+import { BlankSlate } from '@/components/molecules';
 import { TimeAwayCard, TimeAwaySheet } from '@/components/organisms';
 import { QueryScroll, StackScreen } from '@/components/templates';
 import { useIsOffline } from '@/hooks/connection/useIsOffline';
@@ -24,7 +24,7 @@ export function TimeAwayScreen(): ReactNode {
               hold stay yours.
             </AppText>
             {timeAway.length === 0 && (
-              <EmptyState
+              <BlankSlate
                 hint="Add a vacation, or the weekly hours of a job or class."
                 icon={CalendarOff}
                 title="No time away"

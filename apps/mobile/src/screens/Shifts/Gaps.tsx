@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { space } from '@/assets/theme';
 import { AppText } from '@/components/atoms';
-import { EmptyState, GapCard } from '@/components/molecules';
+import { BlankSlate, GapCard } from '@/components/molecules';
 import { QueryList, StackScreen } from '@/components/templates';
 import { useDepartment } from '@/context/DepartmentContext';
 import { useGaps } from '@/hooks/staffing/useGaps';
@@ -19,7 +19,7 @@ export function GapsScreen({ navigation }: ScreenProps<'Gaps'>): ReactNode {
     <StackScreen query={query} title="Gaps">
       <QueryList
         empty={
-          <EmptyState
+          <BlankSlate
             hint="Every required spot has someone who can work it."
             icon={ShieldCheck}
             title="No gaps"

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { type ReactNode, useState } from 'react';
 
-import { EmptyState, SectionHeading } from '@/components/molecules';
+import { BlankSlate, SectionHeading } from '@/components/molecules';
 import { CrewCard, HomeShiftCard, ShiftSummaryCard } from '@/components/organisms';
 import { QueryScroll, StackScreen } from '@/components/templates';
 import { Refused } from '@/data/errors';
@@ -22,7 +22,7 @@ export function ShiftDetailScreen({ navigation, route }: ScreenProps<'ShiftDetai
   if (query.error instanceof Refused && query.error.status === 404) {
     return (
       <StackScreen title="Shift">
-        <EmptyState
+        <BlankSlate
           hint="Your department took it off the schedule."
           icon={CalendarX}
           title="This shift is gone"

@@ -1,7 +1,7 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { type ReactNode, useState } from 'react';
 
-import { EmptyState } from '@/components/molecules';
+import { BlankSlate } from '@/components/molecules';
 import { ApprovalCard, ApproveDialog, DeclineSheet } from '@/components/organisms';
 import { QueryList, StackScreen } from '@/components/templates';
 import type { PendingTrade } from '@/data/services/trades';
@@ -17,7 +17,7 @@ export function ApprovalsScreen(): ReactNode {
     <StackScreen query={query} title="Approvals">
       <QueryList
         empty={
-          <EmptyState
+          <BlankSlate
             hint="You get an alert when a trade needs your decision."
             icon={BadgeCheck}
             title="No trades waiting"

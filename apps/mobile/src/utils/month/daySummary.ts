@@ -1,9 +1,11 @@
 import { type Fill, fillOf, groupBy, type Shift } from '@rigseat/domain';
 
 import { isOnShift } from '../shifts';
+import { leftOutOf, type OwnSpot } from './shiftFilter';
 
 const MOST_BARS = 4;
 
+/** With a total of 0 it is only the member's mark, for a shift that the filter leaves out. */
 export type DayBar = Fill & { name: string; isMine: boolean };
 
 export type DaySummaries = Record<string, DayBar[]>;
@@ -38,15 +40,33 @@ function toBars(shifts: Shift[], memberId: string): DayBar[] {
   return byName.map(([name, namesakes]) => toBar(name, namesakes, memberId));
 }
 
-export function summarizeDays(shifts: Shift[], memberId: string): DaySummaries {
-  const byDate = [...groupBy(shifts, (shift) => shift.date)];
-  return Object.fromEntries(
-    byDate.map(([date, ofDay]) => [date, toBars(withoutOptionalOnCall(ofDay, memberId), memberId)]),
-  );
+function toOwnMark({ shiftName, station }: OwnSpot): DayBar {
+  return {
+    name: `${shiftName} at ${station}`,
+    filled: 0,
+    total: 0,
+    needsHelp: false,
+    isMine: true,
+  };
+}
+
+export function summarizeDays(
+  shifts: Shift[],
+  memberId: string,
+  ownSpots: OwnSpot[] = [],
+): DaySummaries {
+  const summaries: DaySummaries = {};
+  for (const [date, ofDay] of groupBy(shifts, (shift) => shift.date)) {
+    summaries[date] = toBars(withoutOptionalOnCall(ofDay, memberId), memberId);
+  }
+  for (const spot of leftOutOf(shifts, ownSpots)) {
+    summaries[spot.date] = [...(summaries[spot.date] ?? []), toOwnMark(spot)];
+  }
+  return summaries;
 }
 
 /** "Night, 2 of 4 filled, needs help" */
 export function describeBar({ name, filled, total, isMine, needsHelp }: DayBar): string {
-  const marks = [isMine && 'yours', needsHelp && 'needs help'].filter(Boolean);
-  return [name, `${filled} of ${total} filled`, ...marks].join(', ');
+  const count = total > 0 && `${filled} of ${total} filled`;
+  return [name, count, isMine && 'yours', needsHelp && 'needs help'].filter(Boolean).join(', ');
 }

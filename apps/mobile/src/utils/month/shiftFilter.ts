@@ -1,6 +1,8 @@
-import { type Shift, timeBetween } from '@rigseat/domain';
+import { type Shift, type SpotSummary, timeBetween } from '@rigseat/domain';
 
 export type ShiftFilter = { station: string | null; onlyTakeable: boolean };
+
+export type OwnSpot = SpotSummary & { date: string };
 
 /** By the server's word: an open spot or a giveaway that it gave no reason against. */
 function hasTakeableSpot(shift: Shift): boolean {
@@ -13,6 +15,12 @@ export function filterShifts(shifts: Shift[], { station, onlyTakeable }: ShiftFi
   return shifts
     .filter((shift) => station === null || shift.station === station)
     .filter((shift) => !onlyTakeable || hasTakeableSpot(shift));
+}
+
+/** The member's spots on shifts that are not among those shown. */
+export function leftOutOf(shown: Shift[], ownSpots: OwnSpot[]): OwnSpot[] {
+  const shownIds = new Set(shown.map((shift) => shift.id));
+  return ownSpots.filter((spot) => !shownIds.has(spot.shiftId));
 }
 
 /** A day's shifts by their start, and then in the order of the station list. */

@@ -37,6 +37,6 @@ export function AppText({
 
 const styles = StyleSheet.create({
   // Without this, text in a row runs off the screen instead of wrapping.
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
 });

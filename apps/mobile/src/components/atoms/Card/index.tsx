@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { radius, space, type Space } from '@/assets/theme';
@@ -13,7 +13,7 @@ type Props = {
   /** Makes the whole card one button, so a screen reader cannot reach another inside it. */
   onPress?: () => void;
   accessibilityLabel?: string;
-  contentStyle?: ViewStyle;
+  contentStyle?: StyleProp<ViewStyle>;
 };
 
 export function Card({

@@ -7,8 +7,9 @@ type Props = { message: string | undefined };
 export function FieldError({ message }: Props): ReactNode {
   if (message === undefined) return null;
 
+  // Text, unlike View, ignores aria-live on a phone.
   return (
-    <AppText aria-live="polite" role="alert" tone="danger" variant="caption">
+    <AppText accessibilityLiveRegion="polite" role="alert" tone="danger" variant="caption">
       {message}
     </AppText>
   );

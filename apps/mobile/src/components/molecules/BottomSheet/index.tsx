@@ -5,14 +5,14 @@ import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, space } from '@/assets/theme';
-import { AppText, Column, IconButton, Row } from '@/components/atoms';
+import { AppText, Column, Entrance, IconButton, Row } from '@/components/atoms';
 import { useCoversScreen } from '@/context/OverlayContext';
 import { useColors } from '@/context/ThemeContext';
 
+const RISE = 64;
+
 type Props = {
   title: string;
-  /** Leave it out for a sheet that is mounted only while it is open. */
-  isOpen?: boolean;
   /** Called by the close button, a tap outside and Android's back button. */
   onClose: () => void;
   children: ReactNode;
@@ -22,18 +22,13 @@ type Props = {
   holdsList?: boolean;
 };
 
-export function BottomSheet({
-  title,
-  isOpen = true,
-  onClose,
-  children,
-  footer,
-  holdsList,
-}: Props): ReactNode {
+/** Open for as long as it is mounted. */
+export function BottomSheet({ title, onClose, children, footer, holdsList }: Props): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const scroll = useRef<ScrollView>(null);
-  useCoversScreen(isOpen);
+  const ground = { backgroundColor: colors.card, paddingBottom: insets.bottom };
+  useCoversScreen();
 
   // A sheet's field comes last, and iOS leaves it hidden when the keyboard shrinks the sheet.
   useEffect(() => {
@@ -47,36 +42,34 @@ export function BottomSheet({
         {/* The modal fills this view, which ends where the keyboard begins. */}
         <View style={styles.layer}>
           <Modal
-            contentContainerStyle={[
-              styles.sheet,
-              { backgroundColor: colors.card, paddingBottom: insets.bottom },
-            ]}
+            contentContainerStyle={styles.fitted}
             onDismiss={onClose}
             overlayAccessibilityLabel="Dismiss"
             style={styles.placement}
-            visible={isOpen}
+            visible
           >
-            <Row spread style={styles.header}>
-              <AppText role="heading" variant="header">
-                {title}
-              </AppText>
-              <IconButton icon={X} label="Close" onPress={onClose} tone="quiet" />
-            </Row>
-            {holdsList ? (
-              children
-            ) : (
-              <ScrollView
-                alwaysBounceVertical={false}
-                keyboardShouldPersistTaps="handled"
-
-                ref={scroll}
-              >
-                <Column style={styles.section}>{children}</Column>
-              </ScrollView>
-            )}
-            {footer !== undefined && (
-              <Column style={[styles.section, styles.footer]}>{footer}</Column>
-            )}
+            <Entrance rise={RISE} style={[styles.fitted, styles.sheet, ground]}>
+              <Row spread style={styles.header}>
+                <AppText role="heading" variant="header">
+                  {title}
+                </AppText>
+                <IconButton icon={X} label="Close" onPress={onClose} tone="quiet" />
+              </Row>
+              {holdsList ? (
+                children
+              ) : (
+                <ScrollView
+                  alwaysBounceVertical={false}
+                  keyboardShouldPersistTaps="handled"
+                  ref={scroll}
+                >
+                  <Column style={styles.section}>{children}</Column>
+                </ScrollView>
+              )}
+              {footer !== undefined && (
+                <Column style={[styles.section, styles.footer]}>{footer}</Column>
+              )}
+            </Entrance>
           </Modal>
         </View>
       </KeyboardAvoidingView>
@@ -87,12 +80,8 @@ export function BottomSheet({
 const styles = StyleSheet.create({
   layer: { flex: 1, pointerEvents: 'box-none' },
   placement: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: space.xl },
-  sheet: {
-    flexShrink: 1,
-    maxHeight: '100%',
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-  },
+  fitted: { flexShrink: 1, maxHeight: '100%' },
+  sheet: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   header: { paddingLeft: space.edge, paddingRight: space.sm, paddingVertical: space.sm },
   section: { paddingHorizontal: space.edge, paddingBottom: space.lg },
   footer: { paddingTop: space.sm },

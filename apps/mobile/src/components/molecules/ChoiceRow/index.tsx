@@ -1,4 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { TouchableRipple } from 'react-native-paper';
 
@@ -16,7 +17,7 @@ export function ChoiceRow({ title, subtitle, isChosen, onPress }: Props): ReactN
         subtitle={subtitle}
         title={title}
         tone={isChosen ? 'accent' : 'text'}
-        trailing={isChosen && <Icon icon={Check} tone="accent" />}
+        trailing={isChosen ? <Icon icon={CircleCheck} tone="accent" /> : <Icon icon={Circle} />}
       />
     </TouchableRipple>
   );

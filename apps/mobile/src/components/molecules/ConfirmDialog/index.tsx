@@ -7,21 +7,18 @@ import { AppText, Button, Column } from '@/components/atoms';
 import { useCoversScreen } from '@/context/OverlayContext';
 import { useColors } from '@/context/ThemeContext';
 
-import { InlineRefusal } from '../InlineRefusal';
+import { WriteButton, type WriteState } from '../WriteButton';
 
 type Props = {
   title: string;
   message: string;
   confirmLabel: string;
-  cancelLabel?: string;
+  cancelLabel: string;
   onConfirm: () => void;
   onCancel: () => void;
-  /** Leave it out for a dialog that is mounted only while it is open. */
-  isOpen?: boolean;
   destructive?: boolean;
-  busy?: boolean;
-  disabled?: boolean;
-  error?: Error | null;
+  /** The call that confirming makes, if it makes one. */
+  write?: WriteState;
 };
 
 /** Asks before a step that is hard to undo. */
@@ -29,42 +26,42 @@ export function ConfirmDialog({
   title,
   message,
   confirmLabel,
-  cancelLabel = 'Cancel',
+  cancelLabel,
   onConfirm,
   onCancel,
-  isOpen = true,
   destructive,
-  busy,
-  disabled,
-  error = null,
+  write,
 }: Props): ReactNode {
   const colors = useColors();
-  useCoversScreen(isOpen);
+  useCoversScreen();
+  const confirm = {
+    label: confirmLabel,
+    onPress: onConfirm,
+    variant: destructive ? 'danger' : 'filled',
+  } as const;
 
   return (
     <Portal>
       <Modal
         contentContainerStyle={[styles.dialog, { backgroundColor: colors.card }]}
-        dismissable={!busy}
+        dismissable={!write?.isBusy}
         onDismiss={onCancel}
         overlayAccessibilityLabel="Dismiss"
-        visible={isOpen}
+        visible
       >
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <AppText role="heading" variant="header">
             {title}
           </AppText>
           <AppText tone="quiet">{message}</AppText>
-          <InlineRefusal error={error} />
-          <Column gap="xs" style={styles.buttons}>
+          <Column gap="sm" style={styles.buttons}>
+            {write ? <WriteButton {...confirm} write={write} /> : <Button {...confirm} />}
             <Button
-              busy={busy}
-              disabled={disabled}
-              label={confirmLabel}
-              onPress={onConfirm}
-              variant={destructive ? 'danger' : 'filled'}
+              disabled={write?.isBusy}
+              label={cancelLabel}
+              onPress={onCancel}
+              variant="text"
             />
-            <Button disabled={busy} label={cancelLabel} onPress={onCancel} variant="text" />
           </Column>
         </ScrollView>
       </Modal>

@@ -66,7 +66,9 @@ export const DayCell = memo(function DayCell({
         {bars.map((bar, index) => (
           <Row gap="xxs" key={index} style={[styles.bar, isPast && styles.dimmed]}>
             {bar.isMine && <OwnMark />}
-            <FillBar color={colorOf(bar)} filled={bar.filled} height={5} total={bar.total} />
+            {bar.total > 0 && (
+              <FillBar color={colorOf(bar)} filled={bar.filled} small total={bar.total} />
+            )}
           </Row>
         ))}
       </View>

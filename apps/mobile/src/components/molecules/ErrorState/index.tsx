@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/atoms';
 import { describeError, Unreachable } from '@/data/errors';
 
-import { EmptyState } from '../EmptyState';
+import { BlankSlate } from '../BlankSlate';
 
 type Props = { error: Error; onRetry: () => void };
 
@@ -13,12 +13,12 @@ export function ErrorState({ error, onRetry }: Props): ReactNode {
   const isOffline = error instanceof Unreachable;
 
   return (
-    <EmptyState
+    <BlankSlate
       hint={describeError(error)}
       icon={isOffline ? CloudOff : TriangleAlert}
       title={isOffline ? "This isn't saved on your phone" : "This didn't load"}
     >
       <Button label="Try again" onPress={onRetry} variant="outlined" />
-    </EmptyState>
+    </BlankSlate>
   );
 }

@@ -3,7 +3,7 @@ import FlashMessage, { hideMessage } from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { textStyles } from '@/assets/theme';
+import { radius, textStyles } from '@/assets/theme';
 import { useColors } from '@/context/ThemeContext';
 
 declare module 'react-native-flash-message' {
@@ -37,7 +37,7 @@ export function SuccessMessages(): ReactNode {
       onShow={countShown}
       position="top"
       statusBarHeight={insets.top}
-      style={{ justifyContent: 'center', backgroundColor: colors.success }}
+      style={{ minHeight: 0, borderRadius: radius.card, backgroundColor: colors.success }}
       titleStyle={[textStyles.strong, { color: colors.page }]}
     />
   );

@@ -8,7 +8,7 @@ import { usePrefs } from '@/hooks/settings/usePrefs';
 import { countOf, prefsSchema } from '@rigseat/domain';
 
 import { ChannelTable } from './ChannelTable';
-import { PushOffNotice } from './PushOffNotice';
+import { PermissionNotice } from './PermissionNotice';
 
 const LEAD_TIME = 'Remind me before a shift';
 
@@ -27,7 +27,18 @@ export function AlertPrefsCard(): ReactNode {
   return (
     <Card gap="sm">
       {isPushOff && (
-        <PushOffNotice onTurnOn={permission === 'refused' ? openSystemSettings : ask} />
+        <PermissionNotice
+          action="Turn on"
+          onPress={permission === 'refused' ? openSystemSettings : ask}
+          title="Push off — e-mail only"
+        />
+      )}
+      {permission === 'grantedButLate' && prefs.reminderPush && (
+        <PermissionNotice
+          action="Allow alarms"
+          onPress={openSystemSettings}
+          title="Reminders may be late"
+        />
       )}
       <ChannelTable isPushOff={isPushOff} onChange={save} prefs={prefs} />
       <AppText tone="quiet" variant="caption">

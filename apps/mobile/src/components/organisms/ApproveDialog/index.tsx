@@ -23,15 +23,13 @@ export function ApproveDialog({ trade, onClose }: Props): ReactNode {
 
   return (
     <ConfirmDialog
-      busy={approve.isBusy}
       cancelLabel={approve.error ? 'Close' : 'Not now'}
       confirmLabel="Yes, approve"
-      disabled={approve.isOffline}
-      error={approve.error}
       message={describeOutcome(trade, timezone)}
       onCancel={onClose}
       onConfirm={() => approve.run({ tradeId: trade.id, toMemberId: trade.toMemberId }, onClose)}
       title="Approve this trade?"
+      write={approve}
     />
   );
 }

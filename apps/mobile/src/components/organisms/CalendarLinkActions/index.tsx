@@ -41,16 +41,14 @@ export function CalendarLinkActions({ url }: Props): ReactNode {
       />
       {isAsking && (
         <ConfirmDialog
-          busy={revoke.isBusy}
           cancelLabel="Keep it"
           confirmLabel="Yes, revoke"
           destructive
-          disabled={revoke.isOffline}
-          error={revoke.error}
           message="Calendars that use it stop getting your shifts. You can create a new link afterwards."
           onCancel={() => setIsAsking(false)}
           onConfirm={revoke.run}
           title="Revoke this link?"
+          write={revoke}
         />
       )}
     </>

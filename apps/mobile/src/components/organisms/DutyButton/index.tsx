@@ -4,15 +4,15 @@ import { Button } from '@/components/atoms';
 import { InlineRefusal } from '@/components/molecules';
 import { useClockIn } from '@/hooks/duty/useClockIn';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
-import type { Assignment } from '@rigseat/domain';
+import type { Instant, SpotSummary } from '@rigseat/domain';
 
-type Props = { assignment: Assignment; variant?: 'outlined' };
+type Props = { assignment: SpotSummary & { clockedInAt?: Instant | null }; variant?: 'outlined' };
 
 /** "Clock in", and "File report" after that. Show it only while the assignment has a duty action. */
 export function DutyButton({ assignment, variant }: Props): ReactNode {
   const navigation = useStackNavigation();
   const clockIn = useClockIn();
-  const { id, shiftName, clockedInAt } = assignment;
+  const { shiftName, clockedInAt } = assignment;
 
   if (clockedInAt) {
     return (
@@ -32,7 +32,7 @@ export function DutyButton({ assignment, variant }: Props): ReactNode {
         busy={clockIn.isBusy}
         disabled={clockIn.isOffline}
         label="Clock in"
-        onPress={() => clockIn.run(id)}
+        onPress={() => clockIn.run(assignment)}
         variant={variant}
       />
       <InlineRefusal error={clockIn.error} />

@@ -1,7 +1,7 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactNode } from 'react';
 
-import { EmptyState } from '@/components/molecules';
+import { BlankSlate } from '@/components/molecules';
 import { filterShifts, type ShiftFilter } from '@/utils/month/shiftFilter';
 import { formatDate, monthOf, type Shift } from '@rigseat/domain';
 
@@ -12,7 +12,10 @@ function explain({ date, shifts, filter }: Props): { title: string; hint: string
   if (filterShifts(ofMonth, { ...filter, onlyTakeable: false }).length === 0) {
     return {
       title: 'No shifts scheduled this month.',
-      hint: 'They show here once your department publishes them.',
+      hint:
+        filter.station === null
+          ? 'They show here once your department publishes them.'
+          : `You are looking at ${filter.station} only.`,
     };
   }
   if (filterShifts(ofMonth, filter).length === 0) {
@@ -30,5 +33,5 @@ function explain({ date, shifts, filter }: Props): { title: string; hint: string
 
 /** Says why the chosen day lists nothing. */
 export function EmptyDay(props: Props): ReactNode {
-  return <EmptyState icon={CalendarOff} {...explain(props)} />;
+  return <BlankSlate icon={CalendarOff} {...explain(props)} />;
 }

@@ -15,6 +15,8 @@ import { formatHours, type Shift } from '@rigseat/domain';
 
 import { SpotRow } from '../SpotRow';
 
+const TITLE_WIDTH = 140;
+
 type Props = { shift: Shift; onView: () => void; onOpen: OpenSheet };
 
 /** A Home Shift, offered beside the station shift that it overlaps. */
@@ -34,6 +36,7 @@ export function HomeShiftCard({ shift, onView, onOpen }: Props): ReactNode {
         leading={<IconAvatar icon={House} />}
         opens={{ icon: ChevronRight, hint: 'Opens the Home Shift', onPress: onView }}
         subtitle={joinFacts(formatHours(shift, timezone), onCall || 'Nobody yet')}
+        textWidth={TITLE_WIDTH}
         title="Respond from home"
         trailing={
           offered && (

@@ -1,21 +1,35 @@
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DayCell } from '@/components/molecules';
+import { size } from '@/assets/theme';
+import { DayCell, LoadingCards } from '@/components/molecules';
 import { type MonthFilter, useDaySummaries } from '@/hooks/month/useMonth';
+import type { OwnSpot } from '@/utils/month/shiftFilter';
 import { weeksOf } from '@rigseat/domain';
 
 type Props = {
   month: string;
   filter: MonthFilter;
+  ownSpots: OwnSpot[];
+  isLoading: boolean;
   today: string;
   chosenDate: string;
   onChooseDate: (date: string) => void;
 };
 
-export function MonthGrid({ month, filter, today, chosenDate, onChooseDate }: Props): ReactNode {
-  const summaries = useDaySummaries(month, filter);
+export function MonthGrid({
+  month,
+  filter,
+  ownSpots,
+  isLoading,
+  today,
+  chosenDate,
+  onChooseDate,
+}: Props): ReactNode {
+  const summaries = useDaySummaries(month, filter, ownSpots);
   const weeks = useMemo(() => weeksOf(month), [month]);
+
+  if (isLoading) return <LoadingCards heights={weeks.map(() => size.target)} />;
 
   return weeks.map((week, weekIndex) => (
     <View key={weekIndex} style={styles.week}>

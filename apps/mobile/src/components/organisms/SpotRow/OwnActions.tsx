@@ -1,53 +1,41 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 
-import { AppText, Button } from '@/components/atoms';
-import { InlineRefusal } from '@/components/molecules';
+import { Button } from '@/components/atoms';
 import { useDepartment } from '@/context/DepartmentContext';
-import { useClockIn } from '@/hooks/duty/useClockIn';
+import { useIsOffline } from '@/hooks/connection/useIsOffline';
 import { useNow } from '@/hooks/time/useNow';
-import { useStackNavigation } from '@/navigation/useStackNavigation';
 import type { FilledSpot } from '@/utils/spots/shiftSpots';
 import { canGiveAway, findWayOut, type OpenSheet } from '@/utils/spots/spotActions';
 import { nextDutyAction } from '@rigseat/domain';
 
+import { DutyButton } from '../DutyButton';
+
 type Props = { spot: FilledSpot; onOpen: OpenSheet };
 
 export function OwnActions({ spot, onOpen }: Props): ReactNode {
-  const navigation = useStackNavigation();
   const department = useDepartment();
   const now = useNow();
-  const clockIn = useClockIn();
-  const { clockedInAt } = spot;
-  const duty = nextDutyAction(spot, department.clockInWindowMin, now);
+  const isOffline = useIsOffline();
 
   return (
     <>
-      {findWayOut(spot, department, now) === 'undo' && (
-        <AppText tone="quiet" variant="caption">
-          A mistake? Tap your name within five minutes to undo it.
-        </AppText>
-      )}
-      {duty === 'clockIn' && (
-        <Button
-          busy={clockIn.isBusy}
-          disabled={clockIn.isOffline}
-          label="Clock in"
-          onPress={() => clockIn.run(spot.id)}
-        />
-      )}
-      {!clockedInAt && <InlineRefusal error={clockIn.error} />}
-      {duty === 'fileReport' && clockedInAt && (
-        <Button
-          label="File report"
-          onPress={() => navigation.navigate('ReportForm', { spot, clockedInAt })}
-        />
-      )}
+      {nextDutyAction(spot, department.clockInWindowMin, now) && <DutyButton assignment={spot} />}
       {canGiveAway(spot, now) && (
         <Button
-          disabled={clockIn.isOffline}
+          disabled={isOffline}
           label="Give away"
           onPress={() => onOpen({ name: 'giveAway', spot })}
           variant="outlined"
+        />
+      )}
+      {findWayOut(spot, department, now) === 'undo' && (
+        <Button
+          disabled={isOffline}
+          icon={Undo2}
+          label="Undo sign-up"
+          onPress={() => onOpen({ name: 'undo', spot })}
+          variant="text"
         />
       )}
     </>

@@ -48,18 +48,20 @@ export function StationPicker({ filter: { stations, station, choose } }: Props):
           </Row>
         </View>
       </TouchableRipple>
-      <BottomSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Show shifts at">
-        <View role="radiogroup">
-          {[null, ...stations].map((each) => (
-            <ChoiceRow
-              isChosen={each === station}
-              key={each ?? ''}
-              onPress={() => pick(each)}
-              title={each ?? ALL}
-            />
-          ))}
-        </View>
-      </BottomSheet>
+      {isOpen && (
+        <BottomSheet onClose={() => setIsOpen(false)} title="Show shifts at">
+          <View role="radiogroup">
+            {[null, ...stations].map((each) => (
+              <ChoiceRow
+                isChosen={each === station}
+                key={each ?? ''}
+                onPress={() => pick(each)}
+                title={each ?? ALL}
+              />
+            ))}
+          </View>
+        </BottomSheet>
+      )}
     </>
   );
 }

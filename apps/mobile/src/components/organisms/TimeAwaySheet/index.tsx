@@ -2,8 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { Button } from '@/components/atoms';
-import { BottomSheet, InlineRefusal, SegmentedControl } from '@/components/molecules';
+import { BottomSheet, SegmentedControl, WriteButton } from '@/components/molecules';
 import { useAddTimeAway } from '@/hooks/settings/useTimeAway';
 import { useToday } from '@/hooks/time/useNow';
 import { type TimeAwayBody, timeAwayBodySchema } from '@rigseat/domain';
@@ -32,15 +31,11 @@ export function TimeAwaySheet({ onClose }: Props): ReactNode {
   return (
     <BottomSheet
       footer={
-        <>
-          <InlineRefusal error={add.error} />
-          <Button
-            busy={add.isBusy}
-            disabled={add.isOffline}
-            label="Save"
-            onPress={handleSubmit((body) => add.run(body, onClose))}
-          />
-        </>
+        <WriteButton
+          label="Save"
+          onPress={handleSubmit((body) => add.run(body, onClose))}
+          write={add}
+        />
       }
       onClose={onClose}
       title="Add time away"

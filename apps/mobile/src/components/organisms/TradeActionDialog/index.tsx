@@ -16,12 +16,10 @@ export function TradeActionDialog({ intent, onClose }: Props): ReactNode {
   return (
     <ConfirmDialog
       {...questionFor(intent, department)}
-      busy={write.isBusy}
       cancelLabel={write.error ? 'Close' : 'Not now'}
-      disabled={write.isOffline}
-      error={write.error}
       onCancel={onClose}
       onConfirm={() => write.run(intent.trade.id, onClose)}
+      write={write}
     />
   );
 }

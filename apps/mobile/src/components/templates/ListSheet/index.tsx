@@ -1,7 +1,8 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BottomSheet } from '@/components/molecules';
+import { useRevealHeaderEnd } from '@/hooks/useRevealHeaderEnd';
 
 import { QueryList } from '../QueryList';
 
@@ -20,6 +21,12 @@ export function ListSheet<Item>({ title, onClose, footer, ...list }: Props<Item>
   // FlashList must be given a height. It only grows, so that a search does not move its own field.
   const [tallest, setTallest] = useState(SHORTEST);
   const limit = screen.height * MOST_OF_SCREEN;
+  const { listRef, reveal } = useRevealHeaderEnd<Item>(0);
+
+  // The field ends the header, where the keyboard would push it out of sight.
+  function keepFieldInView(): void {
+    if (Keyboard.isVisible()) reveal();
+  }
 
   function fit(_width: number, contentHeight: number): void {
     setTallest((height) => Math.max(height, Math.min(contentHeight, limit)));
@@ -27,8 +34,13 @@ export function ListSheet<Item>({ title, onClose, footer, ...list }: Props<Item>
 
   return (
     <BottomSheet footer={footer} holdsList onClose={onClose} title={title}>
-      <View style={[styles.list, { height: tallest }]}>
-        <QueryList onContentSizeChange={fit} skeletonHeights={[48, 48, 48]} {...list} />
+      <View onLayout={keepFieldInView} style={[styles.list, { height: tallest }]}>
+        <QueryList
+          onContentSizeChange={fit}
+          ref={listRef}
+          skeletonHeights={[48, 48, 48]}
+          {...list}
+        />
       </View>
     </BottomSheet>
   );

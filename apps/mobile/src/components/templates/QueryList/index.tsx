@@ -25,7 +25,9 @@ type Props<Item> = {
   headingOf?: (item: Item) => string;
   /** Scrolls with the list, and shows in every state. */
   header?: ReactNode;
-  empty: ReactElement;
+  empty: ReactNode;
+  /** The header draws the skeleton and the error itself. */
+  hasOwnFallback?: boolean;
   skeletonHeights?: number[];
   onContentSizeChange?: (width: number, height: number) => void;
   ref?: Ref<FlashListRef<Item>>;
@@ -40,6 +42,7 @@ export function QueryList<Item>({
   headingOf,
   header,
   empty,
+  hasOwnFallback,
   skeletonHeights,
   onContentSizeChange,
   ref,
@@ -70,7 +73,7 @@ export function QueryList<Item>({
       keyExtractor={keyOf}
       ListEmptyComponent={
         <View style={styles.row}>
-          {query.data === undefined ? (
+          {query.data === undefined && !hasOwnFallback ? (
             <QueryFallback query={query} skeletonHeights={skeletonHeights} />
           ) : (
             empty

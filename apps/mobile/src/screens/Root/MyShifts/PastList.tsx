@@ -1,7 +1,7 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactNode } from 'react';
 
-import { EmptyState } from '@/components/molecules';
+import { BlankSlate } from '@/components/molecules';
 import { AssignmentCard } from '@/components/organisms';
 import { QueryList } from '@/components/templates';
 import { useDepartment } from '@/context/DepartmentContext';
@@ -17,7 +17,7 @@ export function PastList(): ReactNode {
   return (
     <QueryList
       empty={
-        <EmptyState
+        <BlankSlate
           hint="A shift moves here when it ends, with its report."
           icon={ClipboardCheck}
           title="No past shifts yet"

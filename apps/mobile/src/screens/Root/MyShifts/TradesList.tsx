@@ -1,7 +1,7 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { type ReactNode, useState } from 'react';
 
-import { EmptyState } from '@/components/molecules';
+import { BlankSlate } from '@/components/molecules';
 import { MyTradeCard, TradeActionDialog, type TradeIntent } from '@/components/organisms';
 import { QueryList } from '@/components/templates';
 import { useCurrentMember } from '@/context/DepartmentContext';
@@ -25,7 +25,7 @@ export function TradesList(): ReactNode {
     <>
       <QueryList
         empty={
-          <EmptyState
+          <BlankSlate
             hint="To trade a shift, open it and choose Give away."
             icon={ArrowLeftRight}
             title="No recent trades"

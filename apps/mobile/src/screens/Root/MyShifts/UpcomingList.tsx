@@ -2,7 +2,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/atoms';
-import { EmptyState } from '@/components/molecules';
+import { BlankSlate } from '@/components/molecules';
 import { AssignmentCard, CountdownCard, DraftCard, HoursCard } from '@/components/organisms';
 import { QueryList } from '@/components/templates';
 import { useDepartment } from '@/context/DepartmentContext';
@@ -22,7 +22,7 @@ export function UpcomingList(): ReactNode {
   return (
     <QueryList
       empty={
-        <EmptyState
+        <BlankSlate
           hint="Sign up for an open spot, or pick up a giveaway."
           icon={CalendarPlus}
           title="No upcoming shifts"
@@ -32,7 +32,7 @@ export function UpcomingList(): ReactNode {
             onPress={() => navigation.navigate('Tabs', { screen: 'Month' })}
             variant="outlined"
           />
-        </EmptyState>
+        </BlankSlate>
       }
       header={
         <>

@@ -14,13 +14,12 @@ import type { ReactNode } from 'react';
 import { Divider } from 'react-native-paper';
 
 import { IconAvatar } from '@/components/atoms';
-import { BottomSheet, ListRow, SpotHeading } from '@/components/molecules';
+import { BottomSheet, ListRow, OfflineNote, SpotHeading } from '@/components/molecules';
 import { useIsOffline } from '@/hooks/connection/useIsOffline';
 import { useSpotActions } from '@/hooks/shifts/useSpotActions';
 import type { ShiftSpot } from '@/utils/spots/shiftSpots';
 import type { SpotAction } from '@/utils/spots/spotActions';
 
-import { OfflineNote } from './OfflineNote';
 import type { SheetProps } from './types';
 
 const lines: Record<SpotAction['name'], { icon: LucideIcon; title: string; subtitle: string }> = {

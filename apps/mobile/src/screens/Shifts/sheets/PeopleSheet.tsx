@@ -3,7 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { EmptyState, FormField, SpotHeading } from '@/components/molecules';
+import { BlankSlate, FormField, SpotHeading } from '@/components/molecules';
 import { ListSheet } from '@/components/templates';
 import type { ScreenQuery } from '@/data/queryClient';
 import { searchByName } from '@/utils/searchByName';
@@ -32,13 +32,13 @@ export function PeopleSheet<Person extends { id: string; displayName: string }>(
     <ListSheet
       empty={
         people.length === 0 ? (
-          <EmptyState
+          <BlankSlate
             hint="No other member is qualified and free."
             icon={Users}
             title="Nobody can take this spot"
           />
         ) : (
-          <EmptyState hint="Check the spelling." icon={SearchX} title="Nobody here by that name" />
+          <BlankSlate hint="Check the spelling." icon={SearchX} title="Nobody here by that name" />
         )
       }
       header={

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Row } from '@/components/atoms';
-import { BottomSheet, SpotHeading } from '@/components/molecules';
+import { BottomSheet, SpotHeading, WriteButton } from '@/components/molecules';
 import { PartHoursField } from '@/components/organisms';
 import { usePartHours } from '@/hooks/shifts/usePartHours';
 import { useOfferSpot } from '@/hooks/trades/useTradeWrites';
@@ -10,7 +10,6 @@ import type { FilledSpot } from '@/utils/spots/shiftSpots';
 import { narrowedTo } from '@rigseat/domain';
 
 import type { SheetProps } from '../types';
-import { WriteButton } from '../WriteButton';
 import { StillYoursNote } from './StillYoursNote';
 
 const otherWays = [

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { BottomSheet, SpotHeading } from '@/components/molecules';
+import { BottomSheet, SpotHeading, WriteButton } from '@/components/molecules';
 import type { Partner } from '@/hooks/trades/useTradeLookups';
 import { useOfferSpot } from '@/hooks/trades/useTradeWrites';
 
 import type { StepProps } from '../types';
-import { WriteButton } from '../WriteButton';
 import { StillYoursNote } from './StillYoursNote';
 
 type Props = StepProps & { partner: Partner };

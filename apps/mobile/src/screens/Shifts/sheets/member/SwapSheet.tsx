@@ -1,7 +1,7 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { type ReactNode, useState } from 'react';
 
-import { ChoiceRow, EmptyState, SpotHeading } from '@/components/molecules';
+import { BlankSlate, ChoiceRow, SpotHeading, WriteButton } from '@/components/molecules';
 import { ListSheet } from '@/components/templates';
 import { useDepartment } from '@/context/DepartmentContext';
 import { type Partner, useSwapChoices } from '@/hooks/trades/useTradeLookups';
@@ -10,7 +10,6 @@ import { joinFacts } from '@/utils/joinFacts';
 import { formatDay, formatHours } from '@rigseat/domain';
 
 import type { StepProps } from '../types';
-import { WriteButton } from '../WriteButton';
 import { StillYoursNote } from './StillYoursNote';
 
 type Props = StepProps & { partner: Partner };
@@ -31,7 +30,7 @@ export function SwapSheet({ spot, partner, onBack, onDone }: Props): ReactNode {
   return (
     <ListSheet
       empty={
-        <EmptyState
+        <BlankSlate
           hint="They hold no shift that you could take in return. Try someone else."
           icon={CalendarX}
           title="Nothing to swap for"

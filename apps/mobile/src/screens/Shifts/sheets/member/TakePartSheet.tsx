@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/atoms';
-import { BottomSheet, SpotHeading } from '@/components/molecules';
+import { BottomSheet, SpotHeading, WriteButton } from '@/components/molecules';
 import { PartHoursField } from '@/components/organisms';
 import { usePartHours } from '@/hooks/shifts/usePartHours';
 import { useSignUp } from '@/hooks/shifts/useSignUp';
 
 import type { SheetProps } from '../types';
-import { WriteButton } from '../WriteButton';
 
 export function TakePartSheet({ spot, onClose }: SheetProps): ReactNode {
   const hours = usePartHours(spot);

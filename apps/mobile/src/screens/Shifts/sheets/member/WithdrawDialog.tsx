@@ -16,16 +16,14 @@ export function WithdrawDialog({ spot, isUndo, onClose }: Props): ReactNode {
 
   return (
     <ConfirmDialog
-      busy={release.isBusy}
       cancelLabel="Keep the shift"
       confirmLabel={isUndo ? 'Yes, undo' : 'Yes, withdraw'}
       destructive
-      disabled={release.isOffline}
-      error={release.error}
       message={`${describeSpot(spot, timezone)}.\n\nThe spot opens for others to take.`}
       onCancel={onClose}
       onConfirm={() => release.run({ spotId: spot.id, memberId: spot.assigneeId }, onClose)}
       title={isUndo ? 'Undo your sign-up?' : 'Withdraw from this shift?'}
+      write={release}
     />
   );
 }

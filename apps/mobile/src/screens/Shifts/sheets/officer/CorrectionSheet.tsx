@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { DateTimeField, SpotHeading, SwitchRow } from '@/components/molecules';
+import { ReasonSheet } from '@/components/organisms';
 import { useDepartment } from '@/context/DepartmentContext';
 import { Refused } from '@/data/errors';
 import { useCorrectTimes } from '@/hooks/staffing/useCorrectTimes';
@@ -9,7 +10,6 @@ import type { FilledSpot } from '@/utils/spots/shiftSpots';
 import { earlierOf } from '@rigseat/domain';
 
 import type { SheetProps } from '../types';
-import { ReasonSheet } from './ReasonSheet';
 
 export function CorrectionSheet({ spot, onClose }: SheetProps<FilledSpot>): ReactNode {
   const { timezone } = useDepartment();

@@ -2,13 +2,12 @@ import Route from 'lucide-react-native/icons/route';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/atoms';
-import { EmptyState, InlineRefusal, SpotHeading } from '@/components/molecules';
+import { BlankSlate, InlineRefusal, OfflineNote, SpotHeading } from '@/components/molecules';
 import { CoverPlanCard } from '@/components/organisms';
 import { ListSheet } from '@/components/templates';
 import { useApplyPlan, useCoverPlans } from '@/hooks/staffing/useCover';
 import type { AppliedPlan, CoverPlan } from '@rigseat/domain';
 
-import { OfflineNote } from '../OfflineNote';
 import type { SheetProps } from '../types';
 
 function labelOf({ moves }: CoverPlan): string {
@@ -67,7 +66,7 @@ export function CoverSheet({ spot, onOpen, onClose }: SheetProps): ReactNode {
   return (
     <ListSheet
       empty={
-        <EmptyState
+        <BlankSlate
           hint="Nobody off duty can take this spot, and no moves would free someone who can."
           icon={Route}
           title="No cover found"
@@ -77,7 +76,7 @@ export function CoverSheet({ spot, onOpen, onClose }: SheetProps): ReactNode {
             onPress={() => onOpen({ name: 'assign', spot })}
             variant="outlined"
           />
-        </EmptyState>
+        </BlankSlate>
       }
       header={
         <>

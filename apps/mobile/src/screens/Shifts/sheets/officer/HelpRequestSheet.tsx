@@ -3,8 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { space } from '@/assets/theme';
 import { Button, Row } from '@/components/atoms';
-import { FormField, InlineRefusal, SpotHeading } from '@/components/molecules';
+import { FormField, InlineRefusal, OfflineNote, SpotHeading } from '@/components/molecules';
 import { ListSheet } from '@/components/templates';
 import { useDepartment } from '@/context/DepartmentContext';
 import { useHelpPreview, useRequestHelp } from '@/hooks/staffing/useHelp';
@@ -13,7 +14,6 @@ import { useDiscardQuestion } from '@/hooks/useDiscardQuestion';
 import { type OnHomeShift, toCallList } from '@/utils/spots/callList';
 import { countOf, formatTime, helpBodySchema } from '@rigseat/domain';
 
-import { OfflineNote } from '../OfflineNote';
 import type { SheetProps } from '../types';
 import { CallListLine } from './CallListLine';
 import { LastRequestNote } from './LastRequestNote';
@@ -94,5 +94,6 @@ export function HelpRequestSheet({ spot, onOpen, onClose }: SheetProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  share: { flexGrow: 1 },
+  // Narrow enough to share one line at 320 points, where the keyboard leaves room for no more.
+  share: { flexGrow: 1, paddingHorizontal: space.sm },
 });

@@ -4,7 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useState } from 'react';
 
 import { Icon, IconAvatar } from '@/components/atoms';
-import { EmptyState, ListRow, SpotHeading } from '@/components/molecules';
+import { BlankSlate, ListRow, SpotHeading } from '@/components/molecules';
 import { ListSheet } from '@/components/templates';
 import { useDepartment } from '@/context/DepartmentContext';
 import { useMoveTargets } from '@/hooks/staffing/useMoveTargets';
@@ -35,7 +35,7 @@ export function MoveSheet({ spot, onClose }: SheetProps<FilledSpot>): ReactNode 
   return (
     <ListSheet
       empty={
-        <EmptyState
+        <BlankSlate
           hint="Nothing else is open in these hours."
           icon={ShieldCheck}
           title="No spot to move to"

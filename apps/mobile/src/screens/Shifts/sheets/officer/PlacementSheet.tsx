@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/atoms';
 import { IconLine, SpotHeading } from '@/components/molecules';
+import { ReasonSheet } from '@/components/organisms';
 import { usePlaceMember } from '@/hooks/staffing/usePlacement';
 import { describePost } from '@/utils/spots/memberChoices';
 import type { MemberChoice } from '@rigseat/domain';
 
 import type { StepProps } from '../types';
-import { ReasonSheet } from './ReasonSheet';
 
 type Props = StepProps & { member: MemberChoice };
 

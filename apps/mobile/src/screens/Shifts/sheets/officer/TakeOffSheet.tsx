@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/atoms';
 import { SpotHeading } from '@/components/molecules';
+import { ReasonSheet } from '@/components/organisms';
 import type { ForSpot } from '@/data/services/staffing';
 import { useNow } from '@/hooks/time/useNow';
 import type { Write } from '@/hooks/useWrite';
 import type { FilledSpot } from '@/utils/spots/shiftSpots';
 import type { ReleaseBody } from '@rigseat/domain';
-
-import { ReasonSheet } from './ReasonSheet';
 
 type Props<Answer> = {
   spot: FilledSpot;

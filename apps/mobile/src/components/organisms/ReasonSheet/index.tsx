@@ -4,11 +4,9 @@ import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
-import { BottomSheet, FormField } from '@/components/molecules';
+import { BottomSheet, FormField, WriteButton, type WriteState } from '@/components/molecules';
 import { useDiscardQuestion } from '@/hooks/useDiscardQuestion';
 import { messageSchema, reasonSchema } from '@rigseat/domain';
-
-import { WriteButton, type WriteState } from '../WriteButton';
 
 const withReason = z.object({ reason: reasonSchema });
 const withOptionalReason = z.object({ reason: messageSchema });
@@ -18,6 +16,8 @@ type Props = {
   /** What is about to happen. */
   children: ReactNode;
   needsReason?: boolean;
+  /** Who will read the reason. */
+  hint?: string;
   confirmLabel: string;
   destructive?: boolean;
   disabled?: boolean;
@@ -31,6 +31,7 @@ export function ReasonSheet({
   title,
   children,
   needsReason,
+  hint = 'The member is told, and the history keeps it.',
   confirmLabel,
   destructive,
   disabled,
@@ -68,7 +69,7 @@ export function ReasonSheet({
         {children}
         <FormField
           control={control}
-          hint="The member is told, and the history keeps it."
+          hint={hint}
           label={needsReason ? 'Reason' : 'Reason (optional)'}
           name="reason"
           returnKeyType="done"

@@ -2,11 +2,8 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useEffect, useReducer, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-/** A heading and one card. */
-const REVEALED_HEIGHT = 132;
-
-/** Scrolls a list just far enough that its first row shows under a tall header. */
-export function useRevealFirstRow<Item>(): {
+/** Scrolls a list just far enough to show the end of its header, and this much of what follows. */
+export function useRevealHeaderEnd<Item>(heightBelow: number): {
   listRef: RefObject<FlashListRef<Item> | null>;
   reveal: () => void;
 } {
@@ -18,9 +15,9 @@ export function useRevealFirstRow<Item>(): {
   useEffect(() => {
     const list = listRef.current;
     if (!list || timesAsked === 0) return;
-    const offset = list.getFirstItemOffset() + REVEALED_HEIGHT - list.getWindowSize().height;
+    const offset = list.getFirstItemOffset() + heightBelow - list.getWindowSize().height;
     if (offset > list.getAbsoluteLastScrollOffset()) list.scrollToOffset({ offset, animated });
-  }, [animated, timesAsked]);
+  }, [animated, heightBelow, timesAsked]);
 
   return { listRef, reveal };
 }

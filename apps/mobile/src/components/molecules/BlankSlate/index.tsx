@@ -14,7 +14,7 @@ type Props = {
   children?: ReactNode;
 };
 
-export function EmptyState({ icon, title, hint, children }: Props): ReactNode {
+export function BlankSlate({ icon, title, hint, children }: Props): ReactNode {
   return (
     <Column style={styles.state}>
       <IconAvatar icon={icon} />

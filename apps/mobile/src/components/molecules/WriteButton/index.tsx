@@ -1,15 +1,15 @@
 import type { ComponentProps, ReactNode } from 'react';
 
 import { Button } from '@/components/atoms';
-import { InlineRefusal } from '@/components/molecules';
 
-import { OfflineNote } from './OfflineNote';
+import { InlineRefusal } from '../InlineRefusal';
+import { OfflineNote } from '../OfflineNote';
 
 export type WriteState = { isBusy: boolean; isOffline: boolean; error: Error | null };
 
 type Props = ComponentProps<typeof Button> & { write: WriteState };
 
-/** A sheet's main button, under whatever the server last refused. */
+/** The main button of a sheet or dialog, under whatever the server last refused. */
 export function WriteButton({ write, disabled, ...button }: Props): ReactNode {
   return (
     <>

@@ -1,8 +1,9 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
-import { IconLine } from '@/components/molecules';
 import { useIsOffline } from '@/hooks/connection/useIsOffline';
+
+import { IconLine } from '../IconLine';
 
 /** A sheet covers the offline banner, so it says for itself why its buttons are grey. */
 export function OfflineNote(): ReactNode {

@@ -7,18 +7,16 @@ import { space } from '@/assets/theme';
 import { Button, Icon } from '@/components/atoms';
 import { ListRow } from '@/components/molecules';
 
-type Props = { onTurnOn: () => void };
+type Props = { title: string; action: string; onPress: () => void };
 
-export function PushOffNotice({ onTurnOn }: Props): ReactNode {
+export function PermissionNotice({ title, action, onPress }: Props): ReactNode {
   return (
     <>
       <ListRow
         leading={<Icon icon={BellOff} tone="warning" />}
-        title="Push off — e-mail only"
+        title={title}
         tone="warning"
-        trailing={
-          <Button label="Turn on" onPress={onTurnOn} style={styles.button} variant="text" />
-        }
+        trailing={<Button label={action} onPress={onPress} style={styles.button} variant="text" />}
       />
       <Divider bold />
     </>
