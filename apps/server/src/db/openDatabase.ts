@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 
 import type { Services } from '../services';
+import { checkAppRole } from './checkAppRole';
 import { connect } from './connect';
 import { migrate } from './migrate';
 import { watchForSilence } from './watchForSilence';
@@ -28,5 +29,6 @@ export async function openDatabase(
     });
   }
   await migrate(pool, migrations, logger);
+  await checkAppRole(pool);
   return { db, pool };
 }
