@@ -16,14 +16,14 @@ import { test } from './support/test';
 test('the settings that an admin saves become the rules', async ({ page, department }) => {
   await openAs(page, department.admin, 'settings');
 
-  await page.getByLabel('Allow part shifts').check();
+  await page.getByLabel('Allow part shifts').uncheck();
   await field(page, 'Most hours in a row').fill('48');
   await field(page, 'Rest after the limit').fill('12');
   await press(page, 'Save');
 
   await expect(page.getByRole('status')).toHaveText('Settings saved');
   expect(await department.admin.get('/department')).toMatchObject({
-    allowsPartShifts: true,
+    allowsPartShifts: false,
     maxConsecutiveHours: 48,
     minRestHours: 12,
     withdrawCutoffHours: null,

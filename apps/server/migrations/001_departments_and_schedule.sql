@@ -69,7 +69,7 @@ create table departments (
   max_consecutive_hours integer,
   min_rest_hours integer,
   withdraw_cutoff_hours integer,
-  allows_part_shifts boolean not null default false,
+  allows_part_shifts boolean not null default true,
   min_part_minutes integer not null default 60,
   monthly_minimum_hours integer
 );

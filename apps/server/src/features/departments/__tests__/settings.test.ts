@@ -14,7 +14,7 @@ test('an admin changes every setting', async () => {
     maxConsecutiveHours: 48,
     minRestHours: 8,
     withdrawCutoffHours: 72,
-    allowsPartShifts: true,
+    allowsPartShifts: false,
     minPartMinutes: 120,
     monthlyMinimumHours: 36,
   };
