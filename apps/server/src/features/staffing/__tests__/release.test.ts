@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { aDepartment, alertsOf, at, crewOf, seenBy, world } from '../../../../test/harness';
-import { anAmbulance } from './builders';
+import { anAmbulance, anAmbulanceWithoutItsMedic } from './builders';
 
 test.each([
   ['12:04', 200],
@@ -100,4 +100,19 @@ test('a member who is marked out during a shift keeps their clock-in', async () 
   await officer.post(`/spots/${medicSpot.id}/mark-out`).expect(200);
 
   expect((await seenBy(cal, medicSpot)).clockedInAt).toBe(at('2027-06-12 06:50'));
+});
+
+test('a member who is marked out is not on the call list for those hours', async () => {
+  const { officer, medicSpot } = await anAmbulanceWithoutItsMedic();
+
+  expect((await officer.get(`/spots/${medicSpot.id}/help`)).body.recipients).toEqual([]);
+});
+
+test('the digest does not offer a member the hours that they are marked out for', async () => {
+  const { cal } = await anAmbulanceWithoutItsMedic();
+  world.setTime('2027-06-11 09:00');
+
+  await world.runSweeps();
+
+  expect(await alertsOf(cal)).toMatchObject([{ title: 'You were marked out' }]);
 });

@@ -6,7 +6,7 @@ export async function anOffer(settings = {}) {
   const [giver, picker] = [await department.member(), await department.member()];
   const spot = await department.spotHeldBy(giver);
   const { body } = await giver.post('/trades', { spotId: spot.id }).expect(200);
-  return { department, giver, picker, spot, trade: `/trades/${body.id}` };
+  return { department, giver, picker, spot, offer: body, trade: `/trades/${body.id}` };
 }
 
 export async function aPendingTrade() {

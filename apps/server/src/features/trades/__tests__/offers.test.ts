@@ -131,11 +131,12 @@ test('of two pickers at once, one gets the spot', async () => {
 });
 
 test('of a cancel and a pick-up at once, the one that succeeds decides who has the spot', async () => {
-  const { giver, picker, spot, trade } = await anOffer();
+  const { giver, picker, spot, offer, trade } = await anOffer();
 
   const [cancel, pickUp] = await race(
-    [spot],
+    [offer],
     [() => giver.post(`${trade}/cancel`), () => picker.post(`${trade}/pick-up`)],
+    'trades',
   );
 
   expect([cancel.status, pickUp.status].sort()).toEqual([200, 409]);
