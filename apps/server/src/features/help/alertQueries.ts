@@ -9,7 +9,7 @@ const requestedParts = sql`
   join shifts on shifts.id = seat.shift_id and shifts.cancelled_at is null
   join spots as part on part.shift_id = seat.shift_id and part.seat_id = seat.id
   where request.id = alerts.help_request_id
-    and part.starts_at >= request.starts_at and part.ends_at <= request.ends_at
+    and part.starts_at < request.ends_at and part.ends_at > request.starts_at
 `;
 
 function isStillWanted(now: Instant): RawBuilder<boolean> {

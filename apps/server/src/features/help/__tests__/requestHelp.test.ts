@@ -190,3 +190,13 @@ test('an officer who could take the spot hears of a withdrawal once', async () =
 
   expect((await officer.get('/alerts')).body.unreadCount).toBe(1);
 });
+
+test('a request stays open when its shift is made longer', async () => {
+  const { department, officer, medic, spot, help } = await aMedicGap();
+  const admin = await department.admin();
+  await officer.post(help);
+
+  await admin.patch(`/shifts/${spot.shiftId}`, { end: at('2027-06-12 21:00') }).expect(200);
+
+  expect(await alertsOf(medic)).toMatchObject([{ help: 'open' }]);
+});
