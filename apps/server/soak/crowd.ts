@@ -25,7 +25,7 @@ export type Tally = {
   receipts: Receipt[];
 };
 
-type Crowd = { departments: Department[]; urls: string[]; goal: number; tally: Tally };
+type Crowd = { departments: Department[]; urls(): string[]; goal: number; tally: Tally };
 
 const random = randomFrom(2027);
 
@@ -55,7 +55,7 @@ async function callEitherServer<Body>(
   { urls, tally }: Crowd,
   request: Call,
 ): Promise<Outcome<Body>> {
-  const outcome = await call<Body>(pick(urls), request);
+  const outcome = await call<Body>(pick(urls()), request);
   tally.statuses.push(outcome.status);
   if (!wasDecided(outcome)) await wait(100);
   return outcome;

@@ -1,17 +1,18 @@
 import { setTimeout as wait } from 'node:timers/promises';
 
 import { call, type Outcome } from './call';
+import type { Tally } from './crowd';
 import type { Site } from './site';
 import { waitUntil } from './waitUntil';
 
-const CALM_MS = 5000;
+const OPERATIONS_PER_PASS = 7000;
+const CALM_MS = 3000;
 // Long enough for each process to give the other up for dead.
 const OUTAGE_MS = 12_000;
 
 type Probe = { status: Outcome<unknown>['status']; milliseconds: number };
 
 export type FaultLog = {
-  names: string[];
   /** When a server or the mail server was killed. */
   killTimes: number[];
   exitCodesOnSigterm: (number | null)[];
@@ -19,10 +20,9 @@ export type FaultLog = {
   millisecondsToRecover: number[];
 };
 
-/** Goes through every fault in turn, at least once, until `isEnough`. */
-export async function causeFaults(site: Site, isEnough: () => boolean): Promise<FaultLog> {
+/** Spreads the faults over `goal` operations, and returns when those have been done. */
+export async function causeFaults(site: Site, tally: Tally, goal: number): Promise<FaultLog> {
   const log: FaultLog = {
-    names: [],
     killTimes: [],
     exitCodesOnSigterm: [],
     probesWhileAway: [],
@@ -34,7 +34,7 @@ export async function causeFaults(site: Site, isEnough: () => boolean): Promise<
     const { status } = await call(url, { path: '/health' });
     return { status, milliseconds: Date.now() - startedAt };
   }
-  const probeBoth = () => Promise.all(site.urls.map(probe));
+  const probeBoth = () => Promise.all(site.urls().map(probe));
 
   async function takeDatabaseAway(takeAway: () => void): Promise<void> {
     takeAway();
@@ -48,30 +48,32 @@ export async function causeFaults(site: Site, isEnough: () => boolean): Promise<
   }
 
   const faults: Record<string, () => Promise<void>> = {
-    async 'A server is killed'() {
+    async 'a server is killed'() {
       log.killTimes.push(Date.now());
       await site.restartOther('SIGKILL');
     },
-    'The database cuts its connections': site.cutConnections,
-    async 'The mail server stops'() {
+    'the database cuts its connections': site.cutConnections,
+    async 'the mail server stops'() {
       log.killTimes.push(Date.now());
       await site.stopMail();
       await wait(OUTAGE_MS);
       await site.startMail();
     },
-    'The database refuses connections': () => takeDatabaseAway(site.relay.refuse),
-    async 'A server gets SIGTERM'() {
+    'the database refuses connections': () => takeDatabaseAway(site.relay.refuse),
+    async 'a server gets SIGTERM'() {
       log.exitCodesOnSigterm.push(await site.restartOther('SIGTERM'));
     },
-    'The database goes silent': () => takeDatabaseAway(site.relay.goSilent),
+    'the database goes silent': () => takeDatabaseAway(site.relay.goSilent),
   };
 
-  do {
-    for (const [name, cause] of Object.entries(faults)) {
-      await wait(CALM_MS);
-      console.log(`${log.names.push(name)}. ${name}`);
-      await cause();
-    }
-  } while (!isEnough());
+  const passes = Math.ceil(goal / OPERATIONS_PER_PASS);
+  const plan = Array.from({ length: passes }, () => Object.entries(faults)).flat();
+  const letOperationsPass = (count: number) => waitUntil(() => tally.operations >= count, 120);
+  for (const [index, [name, cause]] of plan.entries()) {
+    await Promise.all([wait(CALM_MS), letOperationsPass((goal * (index + 0.5)) / plan.length)]);
+    console.log(`After ${tally.operations} operations: ${name}`);
+    await cause();
+  }
+  await letOperationsPass(goal);
   return log;
 }

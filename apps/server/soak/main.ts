@@ -40,7 +40,7 @@ async function soak(production: Production): Promise<Check[]> {
   const tally: Tally = { operations: 0, accepted: [], statuses: [], receipts: [] };
   const faultsEnded = new AbortController();
   const [log] = await Promise.all([
-    causeFaults(site, () => tally.operations >= goal).finally(() => faultsEnded.abort()),
+    causeFaults(site, tally, goal).finally(() => faultsEnded.abort()),
     runCrowd({ departments, urls: site.urls, goal, tally }, faultsEnded.signal),
   ]);
   console.log(`\n${tally.operations} operations. Accepted: ${countEach(tally.accepted)}`);
@@ -50,7 +50,7 @@ async function soak(production: Production): Promise<Check[]> {
   );
   console.log(`Slowest recovery: ${Math.max(...log.millisecondsToRecover)} ms`);
 
-  console.log('\nWaiting for the last alerts to go out.');
+  console.log('\nWaiting for the last alerts to go out, which can take three minutes.');
   await waitForDeliveries(pool);
   const mails = site.mails();
   const repeats = mails.length - new Set(mails.map(({ messageId }) => messageId)).size;
@@ -60,7 +60,7 @@ async function soak(production: Production): Promise<Check[]> {
     await checkWrites(pool, tally),
     ...(await checkSchedule(pool)),
     ...(await checkAlerts(pool, { mails, phones, killTimes: log.killTimes })),
-    ...checkAnswers(tally, log),
+    ...checkAnswers(tally, goal, log),
   ];
 }
 

@@ -30,12 +30,13 @@ export type Operation = {
 
 export const KINDS_OF_OPERATION = 18;
 
-function someHoursOf({ start }: Spot): object {
-  return { start: addTime(start, 2 * HOUR), end: addTime(start, 8 * HOUR) };
+function someHoursOf({ start, end }: Spot): object {
+  return { start: addTime(start, 2 * HOUR), end: addTime(end, -2 * HOUR) };
 }
 
+// By seat, because somebody else may split it first.
 function holding(person: Person, spot: Spot): string {
-  return `${person.id} holds ${spot.id}`;
+  return `${person.id} holds ${spot.seatId}`;
 }
 
 function onOpenSpot({ spot, other, member, officer, reason }: Setting): Operation[] {

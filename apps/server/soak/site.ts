@@ -8,12 +8,12 @@ const APPLICATION = 'rigseat_soak';
 
 /** Two server processes, the relay to their database and their mail server, with the ways to break them. */
 export type Site = {
-  urls: string[];
+  urls(): string[];
   /** The process that is never stopped, and so has to recover by itself. */
   steadyUrl: string;
   relay: DatabaseRelay;
   mails(): ParsedMail[];
-  /** Stops the other process, starts it again on the same port, and returns how it ended. */
+  /** Stops the other process, starts it again, and returns how it ended. */
   restartOther(signal: NodeJS.Signals): Promise<number | null>;
   cutConnections(): Promise<void>;
   stopMail(): Promise<void>;
@@ -30,7 +30,7 @@ export async function startSite({ pool, startServer }: Production): Promise<Site
   let other = await startServer(settings);
 
   return {
-    urls: [steady.url, other.url],
+    urls: () => [steady.url, other.url],
     steadyUrl: steady.url,
     relay,
     mails: () => inboxes.flat(),
@@ -38,7 +38,7 @@ export async function startSite({ pool, startServer }: Production): Promise<Site
       if (!other.child.kill(signal))
         throw new Error(`A server ended by itself:\n${other.output().slice(-2000)}`);
       const exitCode = await other.exitCode;
-      other = await startServer({ ...settings, PORT: new URL(other.url).port });
+      other = await startServer(settings);
       return exitCode;
     },
     async cutConnections() {

@@ -5,9 +5,14 @@ import { type Check, check } from './check';
 
 const QUICKLY_MS = 5000;
 
-export function checkAnswers({ accepted, statuses }: Tally, log: FaultLog): Check[] {
+export function checkAnswers(
+  { operations, accepted, statuses }: Tally,
+  goal: number,
+  log: FaultLog,
+): Check[] {
   const kinds = [...new Set(accepted)];
   return [
+    check(`At least ${goal} operations were answered`, [operations], (count) => count >= goal),
     check(
       'Every kind of operation succeeded',
       [kinds],

@@ -10,7 +10,7 @@ const SLACK_MS = 250;
 
 // A fact that can come true more than once has a time, so that one write cannot vouch for another.
 const EVERY_FACT = `
-  select concat(assignee_id, ' holds ', id) as fact, at from spot_states
+  select concat(assignee_id, ' holds ', seat_id) as fact, at from spot_states
   union all
   select concat_ws(' ', actor_id, replace(step::text, 'completed', 'pickedUp'), trade_id), at from trade_events
   union all select concat(member_id, ' is asked ', help_request_id), null from alerts
