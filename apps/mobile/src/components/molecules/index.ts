@@ -23,7 +23,6 @@ export * from './QueryFallback';
 export * from './SectionHeading';
 export * from './SegmentedControl';
 export * from './ShiftCard';
-export * from './SplitRow';
 export * from './SpotCard';
 export * from './SpotHeading';
 export * from './SpotTitle';

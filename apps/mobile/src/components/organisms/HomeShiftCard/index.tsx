@@ -4,7 +4,7 @@ import { Fragment, type ReactNode } from 'react';
 import { Divider } from 'react-native-paper';
 
 import { Button, Card, IconAvatar } from '@/components/atoms';
-import { InlineRefusal, SplitRow } from '@/components/molecules';
+import { InlineRefusal, ListRow } from '@/components/molecules';
 import { useCurrentMember, useDepartment } from '@/context/DepartmentContext';
 import { useSignUp } from '@/hooks/shifts/useSignUp';
 import { joinFacts } from '@/utils/joinFacts';
@@ -32,7 +32,7 @@ export function HomeShiftCard({ shift, onView, onOpen }: Props): ReactNode {
 
   return (
     <Card>
-      <SplitRow
+      <ListRow
         leading={<IconAvatar icon={House} />}
         opens={{ icon: ChevronRight, hint: 'Opens the Home Shift', onPress: onView }}
         subtitle={joinFacts(formatHours(shift, timezone), onCall || 'Nobody yet')}

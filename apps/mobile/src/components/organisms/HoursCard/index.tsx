@@ -16,6 +16,8 @@ export function HoursCard(): ReactNode {
 
   const { month, stationHours, homeHours, minimumHours } = data;
   const shortfall = (minimumHours ?? 0) - stationHours;
+  const standing =
+    shortfall > 0 ? `${describeHours(shortfall)} short` : `${minimumHours} h minimum met`;
 
   return (
     <Card gap="sm">
@@ -23,14 +25,14 @@ export function HoursCard(): ReactNode {
         <AppText variant="label">{formatDate(month, 'month')} hours</AppText>
         <AppText variant="strong">
           {describeHours(stationHours)}
-          {minimumHours !== null && ` of ${minimumHours} h`}
+          {shortfall > 0 && ` of ${minimumHours} h`}
         </AppText>
       </Row>
       {minimumHours !== null && (
         <FillBar color="accentMark" filled={stationHours} total={minimumHours} />
       )}
       <AppText tone="quiet" variant="caption">
-        {joinFacts('Worked and scheduled', shortfall > 0 && `${describeHours(shortfall)} short`)}
+        {joinFacts('Worked and scheduled', minimumHours !== null && standing)}
       </AppText>
       {homeHours > 0 && (
         <Row accessible spread wrap>

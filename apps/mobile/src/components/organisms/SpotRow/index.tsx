@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { Avatar, Button, Column, IconAvatar } from '@/components/atoms';
-import { InlineRefusal, SplitRow } from '@/components/molecules';
+import { InlineRefusal, ListRow } from '@/components/molecules';
 import { useCurrentMember, useDepartment } from '@/context/DepartmentContext';
 import { useSignUp } from '@/hooks/shifts/useSignUp';
 import { useSpotActions } from '@/hooks/shifts/useSpotActions';
@@ -45,7 +45,7 @@ export function SpotRow({ shift, spot, onOpen }: Props): ReactNode {
   if (isFilled(spot)) {
     return (
       <Column gap="sm">
-        <SplitRow
+        <ListRow
           leading={<Avatar name={spot.assigneeName} />}
           opens={menu}
           subtitle={joinFacts(isMine && 'You', spot.label, facts)}
@@ -61,7 +61,7 @@ export function SpotRow({ shift, spot, onOpen }: Props): ReactNode {
 
   return (
     <Column gap="sm">
-      <SplitRow
+      <ListRow
         leading={<IconAvatar dashed icon={Plus} tone={spot.required ? 'danger' : 'quiet'} />}
         opens={menu}
         subtitle={joinFacts(spot.required ? 'Open' : 'Optional', facts)}
