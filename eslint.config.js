@@ -98,5 +98,5 @@ export default defineConfig(
     rules: { 'no-console': 'off', 'no-restricted-syntax': 'off' },
   },
   { files: ['apps/{mobile,web}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
-  { files: ['apps/mobile/**/*.test.{ts,tsx}'], extends: [testingLibrary.configs['flat/react']] },
+  { files: ['apps/mobile/test/**/*.{ts,tsx}'], extends: [testingLibrary.configs['flat/react']] },
 );

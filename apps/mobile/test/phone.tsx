@@ -1,4 +1,6 @@
-import { render } from '@testing-library/react-native';
+import './screenSetup';
+
+import { cleanupAsync, render } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { openStore } from '@/store';
@@ -14,7 +16,7 @@ import { createNetwork } from './fakes/network';
 import { server } from './server';
 
 const networks = [];
-afterEach(() => networks.splice(0).forEach((network) => network.close()));
+afterEach(() => Promise.all(networks.splice(0).map((network) => network.close())));
 
 /** A phone on which the app is not open yet. With a member, they signed in on it earlier. */
 export async function aPhone(member) {
@@ -50,11 +52,18 @@ export async function aPhone(member) {
   return phone;
 }
 
-/** Opens the app on a new phone: at Month for a member, and at Sign-in without one. */
+/** Opens the app on a new phone, and closes it on any other. Without a member it shows Sign-in. */
 export async function openApp(member) {
+  await cleanupAsync();
   const phone = await aPhone(member);
   phone.start();
   return phone;
+}
+
+/** Moves the phone's clock on for the rest of the test. The server's clock stays. */
+export function letTimePass(milliseconds) {
+  const readClock = Date.now;
+  jest.spyOn(Date, 'now').mockImplementation(() => readClock() + milliseconds);
 }
 
 async function rememberSession({ storage, tokenStore }, member) {

@@ -15,7 +15,6 @@ beforeAll(async () => {
   world = (await control.post('/worlds')).data;
 });
 beforeEach(() => command('reset'));
-afterAll(() => command('stop'));
 
 export const server = {
   url: () => world.url,
@@ -58,4 +57,9 @@ export async function aDepartment(settings = {}) {
     shift: (details) => add('addShift', details),
     spot: (details) => add('addSpot', details),
   };
+}
+
+/** A member of a department that has nothing else in it. */
+export async function aMember(details) {
+  return (await aDepartment()).member(details);
 }

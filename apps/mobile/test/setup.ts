@@ -1,15 +1,9 @@
-import { configure } from '@testing-library/react-native';
-import { setUpTests } from 'react-native-reanimated';
-
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-setUpTests();
-configure({ asyncUtilTimeout: 10_000 });
-
-// The server is real, so its answers arrive at moments that no `act` can wrap.
-beforeAll(() => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
+// React times every component with this, and the preset's `jest.fn` would record each call.
+performance.now = Date.now;
+// React takes a stack trace for every element. This is Node's own limit, which Jest raises to 100.
+Error.stackTraceLimit = 10;

@@ -1,9 +1,9 @@
 // What a member does with their thumb. Each step waits for its control to appear.
 import { fireEvent, screen } from '@testing-library/react-native';
 
-/** Presses a control once it is enabled. `on` narrows the search, as `within(...)` does. */
-export async function tap(name, { role = 'button', on = screen } = {}) {
-  fireEvent.press(await on.findByRole(role, { name, disabled: false }));
+/** Presses a control once it is enabled. */
+export async function tap(name, { role = 'button' } = {}) {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
 export async function fillIn(label, text) {

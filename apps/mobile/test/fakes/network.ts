@@ -1,10 +1,18 @@
 import { once } from 'node:events';
 import { createServer, request as forward } from 'node:http';
+import { buffer } from 'node:stream/consumers';
+
+async function passOn(serverUrl, { method, url, headers }, body) {
+  const options = { method, headers: { ...headers, connection: 'close' }, agent: false };
+  const [answer] = await once(forward(serverUrl + url, options).end(body), 'response');
+  return { status: answer.statusCode, headers: answer.headers, body: await buffer(answer) };
+}
 
 /** One phone's line to the server: a relay that a test can cut or hold, and the system's word on it. */
 export async function createNetwork(serverUrl) {
   const listeners = new Set();
   const requests = [];
+  const answers = [];
   const answersToLose = new Map();
   const callsToFail = new Set();
   let isConnected = true;
@@ -14,20 +22,18 @@ export async function createNetwork(serverUrl) {
   const relay = createServer(async (request, response) => {
     const call = `${request.method} ${request.url}`;
     requests.push(call);
+    // A call that the app cancels has no body to read.
+    const body = await buffer(request).catch(() => null);
     if (hold?.pattern.test(call)) await hold.released;
-    if (!reachesServer) return response.destroy();
+    if (!body || !reachesServer) return response.destroy();
     if (callsToFail.delete(call)) return response.writeHead(502).end();
 
-    const { method } = request;
-    const headers = { ...request.headers, connection: 'close' };
-    const onward = forward(serverUrl + request.url, { method, headers, agent: false }, (answer) => {
-      answersToLose.get(call)?.();
-      if (answersToLose.delete(call)) return response.destroy();
-      answer.pipe(response.writeHead(answer.statusCode, answer.headers));
-    });
-    onward.on('error', () => response.destroy());
-    response.on('close', () => onward.destroy());
-    request.pipe(onward);
+    const answered = passOn(serverUrl, request, body);
+    answers.push(answered);
+    const answer = await answered;
+    answersToLose.get(call)?.();
+    if (answersToLose.delete(call)) return response.destroy();
+    response.writeHead(answer.status, answer.headers).end(answer.body);
   });
   await once(relay.listen(0, '127.0.0.1'), 'listening');
 
@@ -62,9 +68,12 @@ export async function createNetwork(serverUrl) {
       hold = { pattern, released: new Promise((resolve) => (release = resolve)) };
       return release;
     },
-    close() {
+    /** Waits for the calls that reached the server, so that none of them runs into the next test. */
+    async close() {
+      reachesServer = false;
       relay.close();
       relay.closeAllConnections();
+      await Promise.all(answers);
     },
   };
 }
