@@ -38,7 +38,6 @@ export const gapListSchema = z.object({ gaps: z.array(gapSchema) });
 export type GapList = z.infer<typeof gapListSchema>;
 
 const moveSchema = z.object({ memberId: idSchema, fromSpotId: idSchema, toSpotId: idSchema });
-export type Move = z.infer<typeof moveSchema>;
 
 const coverPlanSchema = z.object({
   moves: z.array(moveSchema),
