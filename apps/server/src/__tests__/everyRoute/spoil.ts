@@ -79,6 +79,13 @@ function nearMisses(value) {
   return [`${value}\0`, `${value} `, String(value).toUpperCase(), [value, value]];
 }
 
+/** The value that PostgreSQL would most surely refuse in this one's place. */
+function classicFor(value) {
+  if (typeof value === 'number') return 2 ** 31;
+  if (typeof value !== 'string') return 'text';
+  return value.startsWith('2027-') ? value.replace(/-\d\d/, '-13') : `${value}\0`;
+}
+
 /** One place in a request, and a bad value to put there. `ids` are real, but of other things. */
 export function someFault({ params, query, headers, body }, ids) {
   const inputs = [
@@ -102,7 +109,7 @@ export function someFault({ params, query, headers, body }, ids) {
     ];
     return fc.oneof(...kinds.map((kind) => fc.constantFrom(...kind))).map((bad) => ({ keys, bad }));
   });
-  return { fault, places: inputs.length + 1 };
+  return { fault, classics: inputs.map(({ keys, value }) => ({ keys, bad: classicFor(value) })) };
 }
 
 export function spoil(value, { keys: [key, ...keys], bad }) {
