@@ -55,12 +55,12 @@ function changeShift(
   });
 }
 
-export function storeShift(queryClient: QueryClient, changed: Shift): void {
+export function cacheShift(queryClient: QueryClient, changed: Shift): void {
   changeShift(queryClient, changed.id, () => changed);
 }
 
 /** The signal may end at the station's door, and a report can be written only after a clock-in. */
-export function storeClockIn(
+export function cacheClockIn(
   queryClient: QueryClient,
   { spotId, at }: ClockIn,
   { shiftId }: { shiftId: string },

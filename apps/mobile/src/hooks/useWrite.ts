@@ -14,7 +14,7 @@ type Options<Input, Answer> = {
   /** What the write may have changed. The whole schedule, unless it says otherwise. */
   refreshes?: QueryKey;
   /** Puts the answer into the cache. Without it, the write stays busy until the refresh is in. */
-  store?: (queryClient: QueryClient, answer: Answer, input: Input) => void;
+  updateCache?: (queryClient: QueryClient, answer: Answer, input: Input) => void;
 };
 
 export type Write<Input, Answer> = Request<Input, Answer> & {
@@ -27,7 +27,7 @@ export function useWrite<Input = void, Answer = unknown>({
   send,
   success,
   refreshes = queryKeys.schedule,
-  store,
+  updateCache,
 }: Options<Input, Answer>): Write<Input, Answer> {
   const queryClient = useQueryClient();
   const isOffline = useIsOffline();
@@ -40,9 +40,9 @@ export function useWrite<Input = void, Answer = unknown>({
       throw error;
     });
 
-    store?.(queryClient, answer, input);
+    updateCache?.(queryClient, answer, input);
     const refreshed = refresh();
-    if (!store) await refreshed;
+    if (!updateCache) await refreshed;
 
     if (success) announceSuccess(typeof success === 'string' ? success : success(answer, input));
     return answer;

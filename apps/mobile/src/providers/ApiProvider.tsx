@@ -7,7 +7,7 @@ import { createApi } from '@/data/client';
 import { Unreachable } from '@/data/errors';
 import { createQueryClient } from '@/data/queryClient';
 import { useEndSession } from '@/hooks/session/useEndSession';
-import { useReportError } from '@/hooks/useReportError';
+import { useRecordError } from '@/hooks/useRecordError';
 import { useWholeStore } from '@/store';
 import { connectionLost, serverAnswered } from '@/store/slices/connection';
 
@@ -18,8 +18,8 @@ export function ApiProvider({ children }: Props): ReactNode {
   const { serverUrl, crashReporter } = useServices();
   const store = useWholeStore();
   const endSession = useEndSession();
-  const report = useReportError();
-  const [queryClient] = useState(() => createQueryClient(report));
+  const recordError = useRecordError();
+  const [queryClient] = useState(() => createQueryClient(recordError));
 
   const [api] = useState(() => {
     const { token, departmentId } = store.getState().session;

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
-import { useReportError } from '@/hooks/useReportError';
+import { useRecordError } from '@/hooks/useRecordError';
 import { CrashScreen } from '@/screens/Crash/Crash';
 
 type Props = { children: ReactNode };
 
 export function CrashBoundary({ children }: Props): ReactNode {
-  const report = useReportError();
+  const recordError = useRecordError();
 
   return (
-    <ErrorBoundary FallbackComponent={CrashScreen} onError={report}>
+    <ErrorBoundary FallbackComponent={CrashScreen} onError={recordError}>
       {children}
     </ErrorBoundary>
   );

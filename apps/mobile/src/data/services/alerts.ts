@@ -13,7 +13,3 @@ export async function markRead(api: Api, alertId: string): Promise<void> {
 export async function markAllRead(api: Api): Promise<void> {
   await api.post('/alerts/read-all');
 }
-
-export async function answerCant(api: Api, spotId: string): Promise<void> {
-  await api.post(`/spots/${spotId}/help/cant`);
-}

@@ -1,7 +1,7 @@
 import type { HelpBody, HelpPreview, HelpRequest } from '@rigseat/domain';
 
 import type { Api } from '../client';
-import type { ForSpot } from './staffing';
+import type { ForSpot } from './shifts';
 
 export async function fetchHelpPreview(api: Api, spotId: string): Promise<HelpPreview> {
   return (await api.get<HelpPreview>(`/spots/${spotId}/help`)).data;
@@ -12,4 +12,8 @@ export async function requestHelp(
   { spotId, ...body }: ForSpot<HelpBody>,
 ): Promise<HelpRequest> {
   return (await api.post<HelpRequest>(`/spots/${spotId}/help`, body)).data;
+}
+
+export async function answerCant(api: Api, spotId: string): Promise<void> {
+  await api.post(`/spots/${spotId}/help/cant`);
 }

@@ -2,6 +2,9 @@ import type { AssignBody, MonthSchedule, Shift, ShiftDetail } from '@rigseat/dom
 
 import type { Api } from '../client';
 
+/** A call's body, with the id that goes into its address. */
+export type ForSpot<Body> = Body & { spotId: string };
+
 export type TaggedMonth = MonthSchedule & { etag?: string };
 
 /** The system's cache may keep no answer, so the app itself asks whether the month that it holds has changed. */
@@ -25,7 +28,7 @@ export async function fetchShift(api: Api, shiftId: string): Promise<ShiftDetail
 
 export async function assignSpot(
   api: Api,
-  { spotId, ...body }: AssignBody & { spotId: string },
+  { spotId, ...body }: ForSpot<AssignBody>,
 ): Promise<Shift> {
   return (await api.post<Shift>(`/spots/${spotId}/assign`, body)).data;
 }

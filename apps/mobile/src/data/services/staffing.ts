@@ -12,8 +12,7 @@ import type {
 } from '@rigseat/domain';
 
 import type { Api } from '../client';
-
-export type ForSpot<Body> = Body & { spotId: string };
+import type { ForSpot } from './shifts';
 
 export async function fetchGaps(api: Api): Promise<GapList> {
   return (await api.get<GapList>('/gaps')).data;

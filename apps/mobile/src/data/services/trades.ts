@@ -1,4 +1,13 @@
-import type { ApproveBody, DeclineBody, OfferBody, Trade, TradeList } from '@rigseat/domain';
+import type {
+  ApproveBody,
+  DeclineBody,
+  OfferBody,
+  SpotSummary,
+  SwapChoices,
+  Trade,
+  TradeList,
+  TradePartners,
+} from '@rigseat/domain';
 
 import type { Api } from '../client';
 
@@ -38,4 +47,24 @@ export async function approveTrade(api: Api, { tradeId, ...body }: Approval): Pr
 
 export async function declineTrade(api: Api, { tradeId, ...body }: Decline): Promise<Trade> {
   return (await api.post<Trade>(`/trades/${tradeId}/decline`, body)).data;
+}
+
+export async function fetchTrade(api: Api, tradeId: string): Promise<Trade> {
+  return (await api.get<Trade>(`/trades/${tradeId}`)).data;
+}
+
+export async function fetchPartners(
+  api: Api,
+  { id, start, end }: SpotSummary,
+): Promise<TradePartners> {
+  return (await api.get<TradePartners>(`/spots/${id}/partners`, { params: { start, end } })).data;
+}
+
+export async function fetchSwapChoices(
+  api: Api,
+  { id, start, end }: SpotSummary,
+  partnerId: string,
+): Promise<SwapChoices> {
+  const path = `/spots/${id}/partners/${partnerId}`;
+  return (await api.get<SwapChoices>(path, { params: { start, end } })).data;
 }

@@ -7,7 +7,8 @@ import {
 import { useApi } from '@/context/ApiContext';
 import { byCursor } from '@/data/paging';
 import { queryKeys } from '@/data/queryKeys';
-import { answerCant, fetchAlerts, markAllRead, markRead } from '@/data/services/alerts';
+import { fetchAlerts, markAllRead, markRead } from '@/data/services/alerts';
+import { answerCant } from '@/data/services/helpRequests';
 import type { AlertPage } from '@rigseat/domain';
 
 import { useWrite, type Write } from '../useWrite';

@@ -6,32 +6,32 @@ import { useStoreSelector } from '@/store';
 import { showAlert } from '@/utils/notifications/notifier';
 
 import { useEndSession } from '../session/useEndSession';
-import { useReportError } from '../useReportError';
+import { useRecordError } from '../useRecordError';
 
 /** Keeps the gateway and the background fetch running for as long as someone is signed in. */
 export function useAlertDelivery(): void {
   const services = useServices();
   const token = useStoreSelector((state) => state.session.token);
   const endSession = useEndSession();
-  const report = useReportError();
+  const recordError = useRecordError();
 
   useEffect(() => {
     if (!token) {
-      stopNotifying(services).catch(report);
+      stopNotifying(services).catch(recordError);
       return;
     }
 
     const { pushGateway } = services;
     const stopListening = pushGateway.onMessage((message) => {
-      if (message.kind === 'alert') showAlert(services, message.notice).catch(report);
-      if (message.kind === 'signedOut') endSession().catch(report);
+      if (message.kind === 'alert') showAlert(services, message.notice).catch(recordError);
+      if (message.kind === 'signedOut') endSession().catch(recordError);
     });
-    pushGateway.register(token).catch(report);
-    startBackgroundSync(services).catch(report);
+    pushGateway.register(token).catch(recordError);
+    startBackgroundSync(services).catch(recordError);
 
     return () => {
       stopListening();
-      pushGateway.unregister(token).catch(report);
+      pushGateway.unregister(token).catch(recordError);
     };
-  }, [endSession, report, services, token]);
+  }, [endSession, recordError, services, token]);
 }

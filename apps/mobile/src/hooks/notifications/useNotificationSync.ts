@@ -8,14 +8,14 @@ import { fetchSync } from '@/data/services/sync';
 import { useStoreSelector } from '@/store';
 import { applySync } from '@/utils/notifications/notifier';
 
-import { useReportError } from '../useReportError';
+import { useRecordError } from '../useRecordError';
 
 /** Shows missed alerts and schedules reminders. As a query, it also runs on foreground and reconnect. */
 export function useNotificationSync(): void {
   const api = useApi();
   const services = useServices();
   const queryClient = useQueryClient();
-  const report = useReportError();
+  const recordError = useRecordError();
   const isSignedIn = useStoreSelector((state) => state.session.token !== null);
 
   const { data: sync, dataUpdatedAt } = useQuery({
@@ -26,8 +26,8 @@ export function useNotificationSync(): void {
 
   // An unchanged answer is applied too, since a background fetch may have come in between.
   useEffect(() => {
-    if (sync) applySync(services, sync).catch(report);
-  }, [dataUpdatedAt, report, services, sync]);
+    if (sync) applySync(services, sync).catch(recordError);
+  }, [dataUpdatedAt, recordError, services, sync]);
 
   // Any write can move a reminder: a sign-up, a trade, a new lead time.
   useEffect(() => {

@@ -1,9 +1,10 @@
-import { correctTimes, type ForSpot } from '@/data/services/staffing';
-import { storeShift } from '@/data/shiftCache';
+import type { ForSpot } from '@/data/services/shifts';
+import { correctTimes } from '@/data/services/staffing';
+import { cacheShift } from '@/data/shiftCache';
 import type { CorrectionBody, Shift } from '@rigseat/domain';
 
 import { useWrite, type Write } from '../useWrite';
 
 export function useCorrectTimes(): Write<ForSpot<CorrectionBody>, Shift> {
-  return useWrite({ send: correctTimes, store: storeShift, success: 'Times corrected' });
+  return useWrite({ send: correctTimes, updateCache: cacheShift, success: 'Times corrected' });
 }

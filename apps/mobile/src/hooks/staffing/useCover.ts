@@ -1,8 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { queryKeys } from '@/data/queryKeys';
-import { applyPlan, fetchCoverPlans, type ForSpot } from '@/data/services/staffing';
-import { storeShift } from '@/data/shiftCache';
+import type { ForSpot } from '@/data/services/shifts';
+import { applyPlan, fetchCoverPlans } from '@/data/services/staffing';
+import { cacheShift } from '@/data/shiftCache';
 import { type AppliedPlan, type ApplyPlanBody, countOf, type CoverPlans } from '@rigseat/domain';
 
 import { useLookup } from '../useLookup';
@@ -16,7 +17,7 @@ export function useCoverPlans(spotId: string): UseQueryResult<CoverPlans> {
 export function useApplyPlan(): Write<ForSpot<ApplyPlanBody>, AppliedPlan> {
   return useWrite({
     send: applyPlan,
-    store: (queryClient, { shift }) => storeShift(queryClient, shift),
+    updateCache: (queryClient, { shift }) => cacheShift(queryClient, shift),
     success: (_applied, { moves }) => `${countOf(moves.length, 'member')} moved`,
   });
 }

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { queryKeys } from '@/data/queryKeys';
 import { fetchHelpPreview, requestHelp } from '@/data/services/helpRequests';
-import type { ForSpot } from '@/data/services/staffing';
+import type { ForSpot } from '@/data/services/shifts';
 import { countOf, type HelpBody, type HelpPreview, type HelpRequest } from '@rigseat/domain';
 
 import { useLookup } from '../useLookup';

@@ -4,7 +4,7 @@ import type { Api } from '@/data/client';
 import { queryKeys } from '@/data/queryKeys';
 import { assignSpot } from '@/data/services/shifts';
 import { fetchMemberChoices, moveToSpot } from '@/data/services/staffing';
-import { storeShift } from '@/data/shiftCache';
+import { cacheShift } from '@/data/shiftCache';
 import type { MemberChoice, MemberChoices, Shift, SpotSummary } from '@rigseat/domain';
 
 import { useLookup } from '../useLookup';
@@ -27,7 +27,7 @@ export function useMemberChoices(spotId: string): UseQueryResult<MemberChoices> 
 export function usePlaceMember(): Write<Placement, Shift> {
   return useWrite({
     send: place,
-    store: storeShift,
+    updateCache: cacheShift,
     success: (_shift, { member }) =>
       `${member.displayName} ${member.fromSpot ? 'moved' : 'assigned'}`,
   });

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { queryKeys } from '@/data/queryKeys';
-import { fetchPartners, fetchSwapChoices, fetchTrade } from '@/data/services/tradeLookups';
+import { fetchPartners, fetchSwapChoices, fetchTrade } from '@/data/services/trades';
 import type { SpotSummary, SwapChoices, Trade, TradePartners } from '@rigseat/domain';
 
 import { useLookup } from '../useLookup';

@@ -2,15 +2,11 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { type ReactNode, useState } from 'react';
 
 import { BlankSlate } from '@/components/molecules';
-import {
-  ApprovalsLink,
-  GiveawayCard,
-  TradeActionDialog,
-  type TradeIntent,
-} from '@/components/organisms';
+import { ApprovalsLink, GiveawayCard, TradeActionDialog } from '@/components/organisms';
 import { QueryList, TabScreen } from '@/components/templates';
 import { useCurrentMember } from '@/context/DepartmentContext';
 import { useGiveaways } from '@/hooks/trades/useTradeLists';
+import type { TradeIntent } from '@/utils/trades/intent';
 import type { Trade } from '@rigseat/domain';
 
 const sections = ['Offered to you', 'You can take', 'Not open to you'] as const;

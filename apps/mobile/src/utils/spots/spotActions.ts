@@ -1,5 +1,5 @@
 import type { CurrentMember } from '@/context/DepartmentContext';
-import type { TradeAction } from '@/data/services/trades';
+import type { TradeIntent } from '@/utils/trades/intent';
 import {
   clockInWindow,
   type Department,
@@ -9,7 +9,6 @@ import {
   type Spot,
   type SpotSummary,
   timeBetween,
-  type Trade,
 } from '@rigseat/domain';
 
 import { type FilledSpot, isFilled, type ShiftSpot } from './shiftSpots';
@@ -28,7 +27,7 @@ export type SpotSheet =
   | { name: 'menu'; spot: ShiftSpot }
   | { name: 'giveAway'; spot: FilledSpot }
   | { name: 'help'; spot: SpotSummary }
-  | { name: 'trade'; action: TradeAction; trade: Pick<Trade, 'id' | 'spot' | 'returnSpot'> };
+  | ({ name: 'trade' } & TradeIntent);
 
 export type OpenSheet = (sheet: SpotSheet) => void;
 

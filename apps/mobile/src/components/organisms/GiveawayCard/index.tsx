@@ -6,9 +6,8 @@ import { AppText, Button } from '@/components/atoms';
 import { ButtonPair, IconLine, SpotCard, SwapLine } from '@/components/molecules';
 import { useDepartment } from '@/context/DepartmentContext';
 import { useIsOffline } from '@/hooks/connection/useIsOffline';
+import type { TradeIntent } from '@/utils/trades/intent';
 import type { Trade } from '@rigseat/domain';
-
-import type { TradeIntent } from '../TradeActionDialog';
 
 type Props = { trade: Trade; onIntent: (intent: TradeIntent) => void };
 

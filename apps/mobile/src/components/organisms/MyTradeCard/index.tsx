@@ -4,10 +4,10 @@ import { AppText, Button } from '@/components/atoms';
 import { SpotCard, SwapLine } from '@/components/molecules';
 import { useCurrentMember } from '@/context/DepartmentContext';
 import { useIsOffline } from '@/hooks/connection/useIsOffline';
+import type { TradeIntent } from '@/utils/trades/intent';
 import type { MyTrade } from '@/utils/trades/standing';
 
 import { GiveawayCard } from '../GiveawayCard';
-import type { TradeIntent } from '../TradeActionDialog';
 
 type Props = MyTrade & { onIntent: (intent: TradeIntent) => void };
 

@@ -4,9 +4,8 @@ import { Button } from '@/components/atoms';
 import type { TradeAction } from '@/data/services/trades';
 import { useIsOffline } from '@/hooks/connection/useIsOffline';
 import type { OpenSheet } from '@/utils/spots/spotActions';
+import type { TradeIntent } from '@/utils/trades/intent';
 import type { Refusal } from '@rigseat/domain';
-
-import type { TradeIntent } from '../TradeActionDialog';
 
 const labels: Record<TradeAction, string> = {
   'pick-up': 'Pick up',

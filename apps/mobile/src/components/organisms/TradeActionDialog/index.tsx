@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { ConfirmDialog } from '@/components/molecules';
 import { useDepartment } from '@/context/DepartmentContext';
 import { useTradeAction } from '@/hooks/trades/useTradeWrites';
+import type { TradeIntent } from '@/utils/trades/intent';
 
-import { questionFor, type TradeIntent } from './questions';
+import { questionFor } from './questions';
 
 type Props = { intent: TradeIntent; onClose: () => void };
 
@@ -23,5 +24,3 @@ export function TradeActionDialog({ intent, onClose }: Props): ReactNode {
     />
   );
 }
-
-export type { TradeIntent };

@@ -1,8 +1,5 @@
-import type { TradeAction } from '@/data/services/trades';
-import { type Department, describeSpot, type Trade } from '@rigseat/domain';
-
-/** What a member has tapped and not yet confirmed. */
-export type TradeIntent = { action: TradeAction; trade: Pick<Trade, 'id' | 'spot' | 'returnSpot'> };
+import type { TradeIntent } from '@/utils/trades/intent';
+import { type Department, describeSpot } from '@rigseat/domain';
 
 type Question = { title: string; message: string; confirmLabel: string };
 

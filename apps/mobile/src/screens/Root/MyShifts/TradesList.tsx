@@ -2,10 +2,11 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { type ReactNode, useState } from 'react';
 
 import { BlankSlate } from '@/components/molecules';
-import { MyTradeCard, TradeActionDialog, type TradeIntent } from '@/components/organisms';
+import { MyTradeCard, TradeActionDialog } from '@/components/organisms';
 import { QueryList } from '@/components/templates';
 import { useCurrentMember } from '@/context/DepartmentContext';
 import { useMyTrades } from '@/hooks/trades/useTradeLists';
+import type { TradeIntent } from '@/utils/trades/intent';
 import { sortByStanding, type Standing } from '@/utils/trades/standing';
 
 const headings: Record<Standing, string> = {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/atoms';
 import { SpotHeading } from '@/components/molecules';
 import { ReasonSheet } from '@/components/organisms';
-import type { ForSpot } from '@/data/services/staffing';
+import type { ForSpot } from '@/data/services/shifts';
 import { useNow } from '@/hooks/time/useNow';
 import type { Write } from '@/hooks/useWrite';
 import type { FilledSpot } from '@/utils/spots/shiftSpots';
