@@ -6,7 +6,7 @@ import { ApiContext } from '@/context/ApiContext';
 import { SessionContext } from '@/context/SessionContext';
 import { createApi } from '@/data/client';
 import { queryKeys } from '@/data/queryKeys';
-import { getDepartment } from '@/data/services/department';
+import { fetchDepartment } from '@/data/services/department';
 import { switchDepartment } from '@/utils/chosenDepartment';
 import type { Me, Membership } from '@rigseat/domain';
 
@@ -15,7 +15,7 @@ type Props = { me: Me; membership: Membership; children: ReactNode };
 export function SessionProvider({ me, membership, children }: Props): ReactNode {
   const [departmentId] = useState(membership.departmentId);
   const api = useMemo(() => createApi(departmentId), [departmentId]);
-  const query = useQuery({ queryKey: queryKeys.department, queryFn: () => getDepartment(api) });
+  const query = useQuery({ queryKey: queryKeys.department, queryFn: () => fetchDepartment(api) });
 
   // Someone who loses their role here while the page is open goes on in their next department.
   useEffect(() => {

@@ -8,7 +8,7 @@ import type {
 
 import { type Api, refusalCodeOf } from '../client';
 
-export async function getMe(api: Api): Promise<Me | null> {
+export async function fetchMe(api: Api): Promise<Me | null> {
   try {
     return (await api.get<Me>('/me')).data;
   } catch (error) {
@@ -33,7 +33,7 @@ export async function signOut(api: Api): Promise<void> {
   await api.post('/auth/logout');
 }
 
-export async function getInvitation(api: Api, token: string): Promise<Invitation> {
+export async function fetchInvitation(api: Api, token: string): Promise<Invitation> {
   return (await api.get<Invitation>('/auth/invitation', { params: { token } })).data;
 }
 

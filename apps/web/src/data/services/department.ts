@@ -3,7 +3,7 @@ import type { Checklist, DepartmentChanges } from '@rigseat/domain/admin';
 
 import type { Api } from '../client';
 
-export async function getDepartment(api: Api): Promise<Department> {
+export async function fetchDepartment(api: Api): Promise<Department> {
   return (await api.get<Department>('/department')).data;
 }
 
@@ -11,6 +11,6 @@ export async function changeDepartment(api: Api, changes: DepartmentChanges): Pr
   return (await api.patch<Department>('/department', changes)).data;
 }
 
-export async function getChecklist(api: Api): Promise<Checklist> {
+export async function fetchChecklist(api: Api): Promise<Checklist> {
   return (await api.get<Checklist>('/department/checklist')).data;
 }

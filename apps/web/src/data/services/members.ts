@@ -10,7 +10,7 @@ import type {
 
 import type { Api } from '../client';
 
-export async function listMembers(api: Api): Promise<Member[]> {
+export async function fetchMembers(api: Api): Promise<Member[]> {
   return (await api.get<MemberList>('/members')).data.members;
 }
 

@@ -8,11 +8,11 @@ import type {
 
 import type { Api } from '../client';
 
-export async function listPatterns(api: Api): Promise<Pattern[]> {
+export async function fetchPatterns(api: Api): Promise<Pattern[]> {
   return (await api.get<PatternList>('/patterns')).data.patterns;
 }
 
-export async function listCrewChoices(api: Api): Promise<CrewChoice[]> {
+export async function fetchCrewChoices(api: Api): Promise<CrewChoice[]> {
   return (await api.get<CrewChoices>('/crew-choices')).data.members;
 }
 

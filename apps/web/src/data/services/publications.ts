@@ -15,10 +15,10 @@ export async function startPublication(api: Api, body: PublishBody): Promise<Pub
   return (await api.post<Publication>('/publications', body)).data;
 }
 
-export async function readPublication(api: Api, id: string): Promise<Publication> {
+export async function fetchPublication(api: Api, id: string): Promise<Publication> {
   return (await api.get<Publication>(`/publications/${encodeURIComponent(id)}`)).data;
 }
 
-export async function readLatestPublication(api: Api): Promise<Publication | null> {
+export async function fetchLatestPublication(api: Api): Promise<Publication | null> {
   return (await api.get<LatestPublication>('/publications/latest')).data.publication;
 }

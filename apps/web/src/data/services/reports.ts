@@ -2,7 +2,7 @@ import type { DownloadQuery, Report, ReportAnswer, ReportQuery } from '@rigseat/
 
 import type { Api } from '../client';
 
-export async function readReport<Row, Totals>(
+export async function fetchReport<Row, Totals>(
   api: Api,
   { name }: Report<Row, Totals>,
   params: ReportQuery,

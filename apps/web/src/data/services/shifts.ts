@@ -13,7 +13,7 @@ import type { Api } from '../client';
 
 export type CrewedShift = Shift & { crewName: string | undefined };
 
-export async function listShifts(
+export async function fetchShifts(
   api: Api,
   month: string,
   station?: string,
@@ -26,7 +26,7 @@ export async function listShifts(
   return schedule.data.shifts.map((shift) => ({ ...shift, crewName: crewNames.get(shift.id) }));
 }
 
-export async function countLaterShifts(api: Api, id: string): Promise<LaterShifts> {
+export async function fetchLaterShifts(api: Api, id: string): Promise<LaterShifts> {
   return (await api.get<LaterShifts>(`/shifts/${id}/later`)).data;
 }
 

@@ -3,7 +3,7 @@ import type { StationBody } from '@rigseat/domain/admin';
 
 import type { Api } from '../client';
 
-export async function listStations(api: Api): Promise<Station[]> {
+export async function fetchStations(api: Api): Promise<Station[]> {
   return (await api.get<StationList>('/stations')).data.stations;
 }
 

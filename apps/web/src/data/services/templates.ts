@@ -2,7 +2,7 @@ import type { Template, TemplateBody, TemplateList } from '@rigseat/domain/admin
 
 import type { Api } from '../client';
 
-export async function listTemplates(api: Api): Promise<Template[]> {
+export async function fetchTemplates(api: Api): Promise<Template[]> {
   return (await api.get<TemplateList>('/templates')).data.templates;
 }
 

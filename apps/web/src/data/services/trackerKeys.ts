@@ -2,7 +2,7 @@ import type { NewTrackerKey, TrackerKey, TrackerKeyList } from '@rigseat/domain/
 
 import type { Api } from '../client';
 
-export async function listTrackerKeys(api: Api): Promise<TrackerKey[]> {
+export async function fetchTrackerKeys(api: Api): Promise<TrackerKey[]> {
   return (await api.get<TrackerKeyList>('/tracker/keys')).data.keys;
 }
 

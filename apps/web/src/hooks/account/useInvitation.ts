@@ -1,5 +1,5 @@
 import { queryKeys } from '@/data/queryKeys';
-import { acceptInvitation, getInvitation } from '@/data/services/account';
+import { acceptInvitation, fetchInvitation } from '@/data/services/account';
 import type { AcceptInvitationBody, Invitation } from '@rigseat/domain/admin';
 
 import { type Read, useRead } from '../useRead';
@@ -8,7 +8,7 @@ import { useWrite, type Write } from '../useWrite';
 export function useInvitation(token: string): Read<Invitation> {
   return useRead({
     queryKey: queryKeys.invitation(token),
-    read: (api) => getInvitation(api, token),
+    read: (api) => fetchInvitation(api, token),
     // Accepting uses the link up, so a second look would call it dead.
     staleTime: 'static',
   });

@@ -1,10 +1,10 @@
 import { queryKeys } from '@/data/queryKeys';
-import { getMe } from '@/data/services/account';
+import { fetchMe } from '@/data/services/account';
 import type { Me } from '@rigseat/domain';
 
 import { type Read, useRead } from '../useRead';
 
 /** Null when nobody is signed in. */
 export function useMe(): Read<Me | null> {
-  return useRead({ queryKey: queryKeys.me, read: getMe });
+  return useRead({ queryKey: queryKeys.me, read: fetchMe });
 }

@@ -1,9 +1,9 @@
 import { queryKeys } from '@/data/queryKeys';
-import { getChecklist } from '@/data/services/department';
+import { fetchChecklist } from '@/data/services/department';
 import type { Checklist } from '@rigseat/domain/admin';
 
 import { type Read, useRead } from '../useRead';
 
 export function useChecklist(): Read<Checklist> {
-  return useRead({ queryKey: queryKeys.checklist, read: getChecklist });
+  return useRead({ queryKey: queryKeys.checklist, read: fetchChecklist });
 }

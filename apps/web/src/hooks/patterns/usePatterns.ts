@@ -2,12 +2,12 @@ import { queryKeys } from '@/data/queryKeys';
 import {
   addPattern,
   changePattern,
-  listCrewChoices,
-  listPatterns,
+  fetchCrewChoices,
+  fetchPatterns,
   removePattern,
 } from '@/data/services/patterns';
-import { listStations } from '@/data/services/stations';
-import { listTemplates } from '@/data/services/templates';
+import { fetchStations } from '@/data/services/stations';
+import { fetchTemplates } from '@/data/services/templates';
 import type { Station } from '@rigseat/domain';
 import type { CrewChoice, Pattern, PatternBody, Template } from '@rigseat/domain/admin';
 
@@ -24,9 +24,9 @@ export function usePlanning(): Read<Planning> {
     queryKey: queryKeys.planning,
     async read(api) {
       const [saved, templates, stations] = await Promise.all([
-        listPatterns(api),
-        listTemplates(api),
-        listStations(api),
+        fetchPatterns(api),
+        fetchTemplates(api),
+        fetchStations(api),
       ]);
       const full = templates.flatMap((template) =>
         saved
@@ -42,7 +42,7 @@ export function usePlanning(): Read<Planning> {
 }
 
 export function useCrewChoices(): Read<CrewChoice[]> {
-  return useRead({ queryKey: queryKeys.crewChoices, read: listCrewChoices });
+  return useRead({ queryKey: queryKeys.crewChoices, read: fetchCrewChoices });
 }
 
 /** Without an id it adds a pattern. */

@@ -3,9 +3,9 @@ import { useEffect } from 'react';
 
 import { queryKeys } from '@/data/queryKeys';
 import {
+  fetchLatestPublication,
+  fetchPublication,
   previewPublication,
-  readLatestPublication,
-  readPublication,
   startPublication,
 } from '@/data/services/publications';
 import type { Publication, PublishBody, PublishOutcome } from '@rigseat/domain/admin';
@@ -26,7 +26,7 @@ export function usePublish(): Write<PublishBody, Publication> {
 export function useLatestPublication(): Read<Publication | null> {
   return useRead({
     queryKey: queryKeys.latestPublication,
-    read: readLatestPublication,
+    read: fetchLatestPublication,
     staleTime: 0,
   });
 }
@@ -36,7 +36,7 @@ export function usePublication(id: string): Read<Publication> {
   const queryClient = useQueryClient();
   const publication = useRead({
     queryKey: queryKeys.publication(id),
-    read: (api) => readPublication(api, id),
+    read: (api) => fetchPublication(api, id),
     refetchInterval: ({ state }) => state.data?.outcome === null && PROGRESS_INTERVAL,
   });
 

@@ -1,7 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
 import { queryKeys } from '@/data/queryKeys';
-import { readReport } from '@/data/services/reports';
+import { fetchReport } from '@/data/services/reports';
 import type { Report, ReportAnswer, ReportQuery } from '@rigseat/domain/admin';
 
 import { type Read, useRead } from '../useRead';
@@ -12,7 +12,7 @@ export function useReport<Row, Totals>(
 ): Read<ReportAnswer<Row, Totals>> {
   return useRead<ReportAnswer<Row, Totals>>({
     queryKey: queryKeys.report(report.name, query),
-    read: (api) => readReport(api, report, query),
+    read: (api) => fetchReport(api, report, query),
     placeholderData: keepPreviousData,
   });
 }

@@ -1,9 +1,9 @@
 import { queryKeys } from '@/data/queryKeys';
-import { listStations } from '@/data/services/stations';
+import { fetchStations } from '@/data/services/stations';
 import type { Station } from '@rigseat/domain';
 
 import { type Read, useRead } from '../useRead';
 
 export function useStations(): Read<Station[]> {
-  return useRead({ queryKey: queryKeys.stations, read: listStations });
+  return useRead({ queryKey: queryKeys.stations, read: fetchStations });
 }

@@ -2,7 +2,7 @@ import { queryKeys } from '@/data/queryKeys';
 import {
   addTemplate,
   changeTemplate,
-  listTemplates,
+  fetchTemplates,
   removeTemplate,
 } from '@/data/services/templates';
 import type { Template, TemplateBody } from '@rigseat/domain/admin';
@@ -11,7 +11,7 @@ import { type Read, useRead } from '../useRead';
 import { useWrite, type Write } from '../useWrite';
 
 export function useTemplates(): Read<Template[]> {
-  return useRead({ queryKey: queryKeys.templates, read: listTemplates });
+  return useRead({ queryKey: queryKeys.templates, read: fetchTemplates });
 }
 
 /** Without an id it adds a template. */

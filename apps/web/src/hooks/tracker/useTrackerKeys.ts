@@ -1,12 +1,12 @@
 import { queryKeys } from '@/data/queryKeys';
-import { createTrackerKey, listTrackerKeys, revokeTrackerKey } from '@/data/services/trackerKeys';
+import { createTrackerKey, fetchTrackerKeys, revokeTrackerKey } from '@/data/services/trackerKeys';
 import type { NewTrackerKey, TrackerKey } from '@rigseat/domain/admin';
 
 import { type Read, useRead } from '../useRead';
 import { useWrite, type Write } from '../useWrite';
 
 export function useTrackerKeys(): Read<TrackerKey[]> {
-  return useRead({ queryKey: queryKeys.trackerKeys, read: listTrackerKeys });
+  return useRead({ queryKey: queryKeys.trackerKeys, read: fetchTrackerKeys });
 }
 
 export function useCreateTrackerKey(): Write<{ name: string }, NewTrackerKey> {

@@ -1,13 +1,14 @@
 import { Button, Card, SimpleGrid, Stack, Text } from '@mantine/core';
 import { Dropzone } from '@mantine/dropzone';
-import '@mantine/dropzone/styles.layer.css';
 import { randomId } from '@mantine/hooks';
+import '@mantine/dropzone/styles.layer.css';
 import { BadgeCheck, Columns3, FileSpreadsheet, ShieldCheck } from 'lucide-react';
 import { type ReactNode, useRef, useState } from 'react';
 
 import { IconAvatar } from '@/components/atoms';
 import { InlineRefusal, SectionCard } from '@/components/molecules';
 import type { Upload } from '@/data/services/rosterImport';
+import { formatNumber } from '@/utils/formatNumber';
 import { tooLarge } from '@rigseat/domain';
 import { notARoster, ROSTER_LIMITS } from '@rigseat/domain/admin';
 
@@ -54,8 +55,7 @@ export function FileStep({ onChoose }: Props): ReactNode {
               Drop your roster here
             </Text>
             <Text c="quiet">
-              Excel (.xlsx), CSV or TSV, up to {megabytes} MB and {rows.toLocaleString('en-US')}{' '}
-              rows
+              Excel (.xlsx), CSV or TSV, up to {megabytes} MB and {formatNumber(rows)} rows
             </Text>
             <Button mt="md" onClick={() => openPicker.current?.()}>
               Choose a file

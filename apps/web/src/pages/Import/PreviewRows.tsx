@@ -3,6 +3,7 @@ import { Columns3 } from 'lucide-react';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { EmptyState } from '@/components/molecules';
+import { formatNumber } from '@/utils/formatNumber';
 import { listOf } from '@rigseat/domain';
 
 import { linesOf, VIEWS } from './lines';
@@ -49,7 +50,7 @@ export function PreviewRows({ preview, corrections, onCorrect }: Review): ReactN
                 px="md"
                 variant={label === shown.label ? 'light' : 'default'}
               >
-                {label} · {lines.length.toLocaleString('en-US')}
+                {label} · {formatNumber(lines.length)}
               </Button>
             ))}
           </Group>

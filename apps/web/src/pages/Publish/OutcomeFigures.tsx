@@ -1,6 +1,7 @@
 import { Box, SimpleGrid, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 
+import { formatNumber } from '@/utils/formatNumber';
 import { countOf } from '@rigseat/domain';
 import type { PublishOutcome } from '@rigseat/domain/admin';
 
@@ -23,7 +24,7 @@ export function OutcomeFigures({ outcome }: { outcome: PublishOutcome }): ReactN
         {figures.map(({ label, value, isTrouble }) => (
           <Box bdrs="md" bg="var(--raised)" key={label} p="sm">
             <Text c={isTrouble && value > 0 ? 'warning' : undefined} fw={700} fz={24}>
-              {value.toLocaleString('en-US')}
+              {formatNumber(value)}
             </Text>
             <Text c="quiet" size="sm">
               {label}

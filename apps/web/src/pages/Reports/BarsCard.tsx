@@ -3,8 +3,7 @@ import '@mantine/charts/styles.layer.css';
 import type { ReactNode } from 'react';
 
 import { SectionCard } from '@/components/molecules';
-
-import { formatNumber } from './formatNumber';
+import { formatNumber } from '@/utils/formatNumber';
 
 type Props = {
   title: string;

@@ -2,8 +2,8 @@ import { Card, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 
 import type { Tone } from '@/assets/theme';
+import { formatNumber } from '@/utils/formatNumber';
 
-import { formatNumber } from './formatNumber';
 import classes from './styles.module.css';
 
 type Figure = {

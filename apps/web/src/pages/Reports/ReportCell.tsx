@@ -2,10 +2,10 @@ import { Spoiler, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 
 import { Pill } from '@/components/atoms';
+import { formatNumber } from '@/utils/formatNumber';
 import { formatDate } from '@rigseat/domain';
 import type { ReportColumn, ReportRow, ReportValue } from '@rigseat/domain/admin';
 
-import { formatNumber } from './formatNumber';
 import classes from './styles.module.css';
 
 type Props = { kind: ReportColumn<ReportRow>['kind']; value: ReportValue };

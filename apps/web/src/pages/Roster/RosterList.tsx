@@ -5,6 +5,7 @@ import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { EmptyState, SearchInput } from '@/components/molecules';
 import { useSession } from '@/context/SessionContext';
 import { useToday } from '@/hooks/useToday';
+import { formatNumber } from '@/utils/formatNumber';
 import type { Member } from '@rigseat/domain/admin';
 
 import { filterRoster, type RosterFilter, VIEWS } from './filterRoster';
@@ -36,7 +37,7 @@ export function RosterList({ members }: Props): ReactNode {
             onClick={() => setFilter({ ...filter, view })}
           >
             <Text fw={700} fz={22} lh={1.2} span>
-              {members.filter((member) => view.holds(member, today)).length.toLocaleString('en-US')}
+              {formatNumber(members.filter((member) => view.holds(member, today)).length)}
             </Text>
             <Text c="quiet" fw={500} size="sm" span>
               {view.label}

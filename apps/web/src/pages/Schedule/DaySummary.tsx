@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { CrewedShift } from '@/data/services/shifts';
 import { countOf } from '@rigseat/domain';
 
-import { FillBar } from './FillBar';
+import { FillHeading } from './FillHeading';
 import classes from './month.module.css';
 import { gapsOf, staffingOf } from './staffing';
 
@@ -20,13 +20,7 @@ export function DaySummary({ shifts }: { shifts: CrewedShift[] }): ReactNode {
 
   return (
     <div>
-      <div className={`${classes.heading} ${classes.detail}`}>
-        <span>{countOf(shifts.length, 'shift')}</span>
-        <span>
-          {staffing.filled}/{staffing.total}
-        </span>
-      </div>
-      <FillBar {...staffing} />
+      <FillHeading staffing={staffing} title={countOf(shifts.length, 'shift')} />
       <ul className={`${classes.lines} ${classes.detail}`}>
         {crewNames.size > 0 && <li>{[...crewNames].join(', ')}</li>}
         {gaps.slice(0, MOST_GAPS_LISTED).map(({ id, station, label }) => (

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { CrewedShift } from '@/data/services/shifts';
 import type { Spot } from '@rigseat/domain';
 
-import { FillBar } from './FillBar';
+import { FillHeading } from './FillHeading';
 import classes from './month.module.css';
 import { gapsOf, staffingOf } from './staffing';
 import { titleOf } from './titleOf';
@@ -25,13 +25,7 @@ export function ShiftLines({ shift, showsNames }: Props): ReactNode {
 
   return (
     <div>
-      <div className={`${classes.heading} ${classes.detail}`}>
-        <span>{titleOf(shift)}</span>
-        <span>
-          {staffing.filled}/{staffing.total}
-        </span>
-      </div>
-      <FillBar {...staffing} />
+      <FillHeading staffing={staffing} title={titleOf(shift)} />
       <ul className={`${classes.lines} ${classes.detail}`}>
         {listed.map((spot) => (
           <li data-gap={gaps.includes(spot) || undefined} key={spot.id}>
