@@ -6,7 +6,7 @@ import { AppText, Button } from '@/components/atoms';
 import { ButtonPair, IconLine, SpotCard, SwapLine } from '@/components/molecules';
 import { useDepartment } from '@/context/DepartmentContext';
 import { useIsOffline } from '@/hooks/connection/useIsOffline';
-import type { TradeIntent } from '@/utils/trades/intent';
+import { buttonLabelFor, type TradeIntent } from '@/utils/trades/intent';
 import type { Trade } from '@rigseat/domain';
 
 type Props = { trade: Trade; onIntent: (intent: TradeIntent) => void };
@@ -14,16 +14,13 @@ type Props = { trade: Trade; onIntent: (intent: TradeIntent) => void };
 function Answers({ trade, onIntent }: Props): ReactNode {
   const { requiresTradeApproval } = useDepartment();
   const isOffline = useIsOffline();
-  const pickUp = {
-    label: trade.returnSpot ? 'Accept swap' : 'Pick up',
+  const buttonFor = (intent: TradeIntent) => ({
+    label: buttonLabelFor(intent),
     disabled: isOffline,
-    onPress: () => onIntent({ action: 'pick-up', trade }),
-  };
-  const turnDown = {
-    label: 'Turn down',
-    disabled: isOffline,
-    onPress: () => onIntent({ action: 'turn-down', trade }),
-  };
+    onPress: () => onIntent(intent),
+  });
+  const pickUp = buttonFor({ action: 'pick-up', trade });
+  const turnDown = buttonFor({ action: 'turn-down', trade });
 
   if (trade.refusal) return <Button {...turnDown} variant="outlined" />;
 

@@ -4,7 +4,7 @@ import { AppText, Button } from '@/components/atoms';
 import { SpotCard, SwapLine } from '@/components/molecules';
 import { useCurrentMember } from '@/context/DepartmentContext';
 import { useIsOffline } from '@/hooks/connection/useIsOffline';
-import type { TradeIntent } from '@/utils/trades/intent';
+import { buttonLabelFor, type TradeIntent } from '@/utils/trades/intent';
 import type { MyTrade } from '@/utils/trades/standing';
 
 import { GiveawayCard } from '../GiveawayCard';
@@ -16,18 +16,19 @@ export function MyTradeCard({ trade, standing, note, onIntent }: Props): ReactNo
   const isGiver = trade.fromMemberId === useCurrentMember().memberId;
   if (standing === 'offered' && !isGiver) return <GiveawayCard onIntent={onIntent} trade={trade} />;
 
-  const mayWithdraw = standing === (isGiver ? 'offered' : 'pending');
-  const withdraw = mayWithdraw && (
+  const intent: TradeIntent = { action: isGiver ? 'cancel' : 'back-out', trade };
+  const mayTakeBack = standing === (isGiver ? 'offered' : 'pending');
+  const takeBack = mayTakeBack && (
     <Button
       disabled={isOffline}
-      label={isGiver ? 'Cancel offer' : 'Back out'}
-      onPress={() => onIntent({ action: isGiver ? 'cancel' : 'back-out', trade })}
+      label={buttonLabelFor(intent)}
+      onPress={() => onIntent(intent)}
       variant="outlined"
     />
   );
 
   return (
-    <SpotCard actions={withdraw} spot={trade.spot}>
+    <SpotCard actions={takeBack} spot={trade.spot}>
       <AppText tone={standing === 'declined' ? 'text' : 'quiet'}>{note}</AppText>
       <SwapLine trade={trade} />
     </SpotCard>
