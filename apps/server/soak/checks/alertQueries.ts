@@ -57,7 +57,7 @@ export async function listAlerts(pool: Pool): Promise<RaisedAlert[]> {
   return (await pool.query(EVERY_ALERT)).rows;
 }
 
-/** The held spots whose reminder has fallen due. */
+/** The held spots whose reminder has fallen due. A part that continues its member's last has none. */
 export async function listDueReminders(pool: Pool): Promise<{ wasRaised: boolean }[]> {
   const { rows } = await pool.query(`
     select id as spot, exists (
@@ -66,6 +66,9 @@ export async function listDueReminders(pool: Pool): Promise<{ wasRaised: boolean
     ) as "wasRaised"
     from spots
     where assignee_id is not null and starts_at between now() and now() + interval '11 hours'
+      and (seat_id, assignee_id, starts_at) not in (
+        select seat_id, assignee_id, ends_at from spots where assignee_id is not null
+      )
   `);
   return rows;
 }
