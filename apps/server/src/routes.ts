@@ -9,7 +9,6 @@ import { healthRoutes } from './features/health/routes';
 import { helpRoutes } from './features/help/routes';
 import { invitationRoutes } from './features/invitations/routes';
 import { memberRoutes } from './features/members/routes';
-import { monthRoutes } from './features/months/routes';
 import { openApiRoute } from './features/openApi/routes';
 import { patternRoutes } from './features/patterns/routes';
 import { prefsRoutes } from './features/prefs/routes';
@@ -17,6 +16,7 @@ import { publishingRoutes } from './features/publishing/routes';
 import { qualificationRoutes } from './features/qualifications/routes';
 import { reportRoutes } from './features/reports/routes';
 import { rosterImportRoutes } from './features/rosterImport/routes';
+import { scheduleRoutes } from './features/schedule/routes';
 import { sessionRoutes } from './features/sessions/routes';
 import { shiftRoutes } from './features/shifts/routes';
 import { spotRoutes } from './features/spots/routes';
@@ -29,7 +29,7 @@ import { tradeRoutes } from './features/trades/routes';
 import type { Route } from './http/route';
 
 export const routes: Route[] = [
-  ...monthRoutes,
+  ...scheduleRoutes,
   ...spotRoutes,
   ...tradeRoutes,
   ...dutyRoutes,

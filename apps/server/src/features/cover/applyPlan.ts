@@ -10,10 +10,10 @@ import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
 import { alertOpenSpots } from '../alerts/alertOpenSpots';
 import { canBeAsked, loadCandidates } from '../eligibility/candidates';
-import { readShift } from '../months/readShift';
+import { readShift } from '../schedule/readShift';
 import type { Caller } from '../sessions/authenticate';
 import { getSpot, lockPeopleThenSpots } from '../spots/queries';
-import { summarize } from '../spots/summarize';
+import { toSpotSummary } from '../spots/toSpotSummary';
 import { moveInto } from '../staffing/moveMember';
 
 /** A refusal at any move rolls back the moves before it. */
@@ -44,6 +44,6 @@ export async function applyPlan(
   }
   return {
     shift: await readShift(tx, caller, gap.shiftId),
-    openSpot: empty.required ? summarize(empty) : null,
+    openSpot: empty.required ? toSpotSummary(empty) : null,
   };
 }

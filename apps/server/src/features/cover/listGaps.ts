@@ -3,7 +3,7 @@ import { addTime, DAY, type Gap, spanOf, timeBetween, vacated } from '@rigseat/d
 import type { Tx } from '../../db/transaction';
 import { canBeAsked, loadCandidates } from '../eligibility/candidates';
 import { listGapSpotsDuring, type SpotRow } from '../spots/queries';
-import { summarize } from '../spots/summarize';
+import { toSpotSummary } from '../spots/toSpotSummary';
 import { listBestQualifiedIds } from './queries';
 
 const LOOK_AHEAD = 14 * DAY;
@@ -19,7 +19,7 @@ export async function listGaps(tx: Tx): Promise<Gap[]> {
   const uncoveredIds = new Set((await keepUncovered(tx, leftOver)).map(({ id }) => id));
 
   return spots.map(({ flag, assigneeName, ...spot }) => ({
-    spot: summarize(spot),
+    spot: toSpotSummary(spot),
     flagged: flag && assigneeName ? { displayName: assigneeName, reason: flag } : null,
     nobodyFree: uncoveredIds.has(spot.id),
   }));

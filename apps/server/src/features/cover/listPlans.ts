@@ -11,7 +11,7 @@ import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
 import { isMarkedOut, loadCandidates } from '../eligibility/candidates';
 import { getSpot, listSpotsDuring } from '../spots/queries';
-import { summarize } from '../spots/summarize';
+import { toSpotSummary } from '../spots/toSpotSummary';
 
 const MOST_PLANS = 8;
 
@@ -34,7 +34,7 @@ export async function listPlans(tx: Tx, spotId: string): Promise<CoverPlan[]> {
       toSpotId: to.id,
     })),
     candidates: plan.candidates.map(({ id, displayName }) => ({ id, displayName })),
-    openSpot: plan.candidates.length > 0 ? summarize(plan.empty) : null,
+    openSpot: plan.candidates.length > 0 ? toSpotSummary(plan.empty) : null,
     sentence: describePlan(plan, members),
   }));
 }

@@ -18,7 +18,7 @@ import {
 import type { Tx } from '../../db/transaction';
 import type { Caller } from '../sessions/authenticate';
 import type { SpotRow } from '../spots/queries';
-import { summarize } from '../spots/summarize';
+import { toSpotSummary } from '../spots/toSpotSummary';
 import { listLiveOffersOf } from '../trades/queries';
 import { listSpotsEndedBy, listSpotsEndingAfter } from './queries';
 
@@ -63,7 +63,7 @@ async function presentAssignments(tx: Tx, spots: SpotRow[]): Promise<Assignment[
     if (isLive(state)) offers.set(trade.spotId, { tradeId: trade.id, state });
   }
   return spots.map((spot) => ({
-    ...summarize(spot),
+    ...toSpotSummary(spot),
     clockedInAt: spot.clockedInAt,
     hasReport: spot.hasReport,
     flag: spot.flag,

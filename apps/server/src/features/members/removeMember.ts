@@ -10,10 +10,10 @@ import { vacateHours } from '../parts/vacateHours';
 import type { Caller } from '../sessions/authenticate';
 import { changeAssignees } from '../spots/changeAssignees';
 import { listSpotsHeldBy, lockPeopleThenSpots, type SpotRow } from '../spots/queries';
-import { summarize } from '../spots/summarize';
+import { toSpotSummary } from '../spots/toSpotSummary';
+import { announceStep } from '../trades/announceStep';
 import { lapseTrade } from '../trades/lapseTrades';
 import { listLiveTradesTo, updateLiveTrade } from '../trades/queries';
-import { announceStep } from '../trades/takeStep';
 import { keepAnAdmin } from './keepAnAdmin';
 import { updateMember } from './queries';
 import { readMember } from './readMembers';
@@ -21,7 +21,7 @@ import { readMember } from './readMembers';
 export async function previewRemoval(tx: Tx, memberId: string): Promise<RemovalPreview> {
   const member = await readMember(tx, memberId);
   const spots = await listSpotsHeldBy(tx, [member.id]);
-  return { spots: spots.map((spot) => summarize(remainderOf(spot, tx.now))) };
+  return { spots: spots.map((spot) => toSpotSummary(remainderOf(spot, tx.now))) };
 }
 
 export async function removeMember(tx: Tx, caller: Caller, memberId: string): Promise<void> {

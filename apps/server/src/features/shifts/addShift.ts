@@ -6,7 +6,7 @@ import { findHoursRefusal, hoursOn, type NewShiftBody, wallHoursOf } from '@rigs
 import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
 import { recordHistory } from '../history/queries';
-import { readShift } from '../months/readShift';
+import { readShift } from '../schedule/readShift';
 import type { Caller } from '../sessions/authenticate';
 import { findOrAddStation } from '../stations/queries';
 import { checkNeeds } from './checkNeeds';

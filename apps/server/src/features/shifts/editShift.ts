@@ -6,7 +6,7 @@ import { Refused } from '../../refused';
 import { reviewAssignments } from '../flags/reviewAssignments';
 import { describeChanges } from '../history/describeChanges';
 import { recordHistory } from '../history/queries';
-import { readShift } from '../months/readShift';
+import { readShift } from '../schedule/readShift';
 import type { Caller } from '../sessions/authenticate';
 import type { SpotRow } from '../spots/queries';
 import { findOrAddStation } from '../stations/queries';
@@ -69,7 +69,7 @@ export async function editShift(
   );
   await recordHistory(tx, {
     actorId: caller.memberId,
-    summary: summarize(tx, chosen, edited),
+    summary: describeEdit(tx, chosen, edited),
   });
   return readShift(tx, caller, shiftId);
 }
@@ -97,7 +97,7 @@ function withNewHours({ before, after }: SpotChange): SpotRow[] {
   return after && (after.start !== before.start || after.end !== before.end) ? [after] : [];
 }
 
-function summarize(tx: Tx, chosen: WholeShift, edited: WholeShift[]): string {
+function describeEdit(tx: Tx, chosen: WholeShift, edited: WholeShift[]): string {
   const { timezone } = tx.department;
   const inWords = (shift: WholeShift): Record<keyof typeof LABELS, string> => ({
     name: shift.name,

@@ -4,9 +4,9 @@ import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
 import { loadCandidate, refusalFor } from '../eligibility/candidates';
 import { recordHistory } from '../history/queries';
-import { readShift } from '../months/readShift';
 import { findPart } from '../parts/findPart';
-import { splitSpot } from '../parts/splitSpot';
+import { shrinkSpot } from '../parts/splitSpot';
+import { readShift } from '../schedule/readShift';
 import type { Caller } from '../sessions/authenticate';
 import { changeAssignees } from './changeAssignees';
 import { lockPeopleThenSpots } from './queries';
@@ -18,12 +18,13 @@ export async function signUp(tx: Tx, caller: Caller, spotId: string, part: Part)
   if (isRepeat) return readShift(tx, caller, spot.shiftId);
 
   const candidate = await loadCandidate(tx, wanted, caller.memberId);
+  // On a shift that is under way, this can be less than was asked for.
   const taken = hoursToTake(wanted, candidate, tx.now);
   const refusal =
     refusalFor(tx, candidate, taken, 'self') ?? findPartRefusal(spot, wanted, tx.department);
   if (refusal) throw new Refused(refusal);
 
-  await splitSpot(tx, spot, taken);
+  await shrinkSpot(tx, spot, taken);
   await changeAssignees(tx, [{ spot, memberId: caller.memberId, isOwnSignUp: true }]);
   await recordHistory(tx, {
     actorId: caller.memberId,

@@ -11,9 +11,9 @@ import {
 import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
 import { loadCandidate } from '../eligibility/candidates';
-import { readShift } from '../months/readShift';
 import { findPart } from '../parts/findPart';
-import { splitSpot } from '../parts/splitSpot';
+import { shrinkSpot } from '../parts/splitSpot';
+import { readShift } from '../schedule/readShift';
 import type { Caller } from '../sessions/authenticate';
 import { changeAssignees } from '../spots/changeAssignees';
 import { lockPeopleThenSpots } from '../spots/queries';
@@ -39,7 +39,7 @@ export async function assignMember(
   const partRefusal = findPartRefusal(spot, wanted, tx.department);
   if (partRefusal) throw new Refused(partRefusal);
 
-  await splitSpot(tx, spot, taken);
+  await shrinkSpot(tx, spot, taken);
   await changeAssignees(tx, [{ spot, memberId }]);
   await announceChange(tx, caller, {
     memberId,

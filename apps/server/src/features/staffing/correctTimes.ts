@@ -13,7 +13,7 @@ import {
 
 import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
-import { readShift } from '../months/readShift';
+import { readShift } from '../schedule/readShift';
 import type { Caller } from '../sessions/authenticate';
 import type { SpotRow } from '../spots/queries';
 import { lapseTradesOn } from '../trades/lapseTrades';

@@ -11,7 +11,7 @@ import {
 import type { Tx } from '../../db/transaction';
 import { isMarkedOut, loadCandidates, refusalFor } from '../eligibility/candidates';
 import { getSpot, listSpotsDuring } from '../spots/queries';
-import { summarize } from '../spots/summarize';
+import { toSpotSummary } from '../spots/toSpotSummary';
 
 /** Those who are free first, then those who could be moved, then the rest with their reasons. */
 export async function listMemberChoices(tx: Tx, spotId: string): Promise<MemberChoice[]> {
@@ -31,7 +31,7 @@ export async function listMemberChoices(tx: Tx, spotId: string): Promise<MemberC
     return {
       id: candidate.id,
       displayName: candidate.displayName,
-      fromSpot: from ? summarize(from) : null,
+      fromSpot: from ? toSpotSummary(from) : null,
       refusal: isOnlyOut ? markedOut() : refusal,
       canOverride: isOnlyOut || (refusal !== null && canBeOverridden(refusal)),
     };

@@ -17,9 +17,9 @@ import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
 import { alertOpenSpots } from '../alerts/alertOpenSpots';
 import { loadCandidate } from '../eligibility/candidates';
-import { readShift } from '../months/readShift';
-import { splitSpot } from '../parts/splitSpot';
+import { shrinkSpot } from '../parts/splitSpot';
 import { vacateHours } from '../parts/vacateHours';
+import { readShift } from '../schedule/readShift';
 import type { Caller } from '../sessions/authenticate';
 import { changeAssignees } from '../spots/changeAssignees';
 import { getSpot, lockPeopleThenSpots, type SpotRow } from '../spots/queries';
@@ -57,7 +57,7 @@ export async function moveInto(
   const overrideNote = checkPlacement(tx, candidate, to, move);
 
   const opened = await vacateHours(tx, from, hoursGivenUp(tx, from, to));
-  await splitSpot(tx, gap, to);
+  await shrinkSpot(tx, gap, to);
   await changeAssignees(tx, [{ spot: gap, memberId }]);
   await carryClockIn(tx, memberId, from, to);
 

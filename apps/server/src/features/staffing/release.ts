@@ -1,7 +1,6 @@
 import {
   describeSpot,
   isOfficer,
-  type MarkedOut,
   type ReleaseBody,
   releaseDeadline,
   remainderOf,
@@ -15,13 +14,12 @@ import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
 import { alertOpenSpots } from '../alerts/alertOpenSpots';
 import { listWithdrawals } from '../help/queries';
-import { readShift } from '../months/readShift';
 import { joinParts } from '../parts/joinParts';
 import { vacateHours } from '../parts/vacateHours';
+import { readShift } from '../schedule/readShift';
 import type { Caller } from '../sessions/authenticate';
 import { announceChange } from './announceChange';
 import { type HeldSpotRow, lockHeldSpot } from './lockHeldSpot';
-import { insertAbsence } from './queries';
 
 /** A member's undo or withdrawal, or an officer's release of anyone. */
 export async function release(
@@ -55,29 +53,6 @@ export async function release(
   });
   await alertOpenSpots(tx, [opened], [spot.assigneeId, caller.memberId, ...alreadyTold]);
   return readShift(tx, caller, spot.shiftId);
-}
-
-/** Sends no open-spot alert, because the officer goes on to ask for help. */
-export async function markOut(
-  tx: Tx,
-  caller: Caller,
-  spotId: string,
-  { memberId, reason }: ReleaseBody,
-): Promise<MarkedOut> {
-  const spot = await lockHeldSpot(tx, spotId, memberId);
-  if (tx.now >= spot.end) throw new Refused(shiftEnded());
-
-  const opened = await vacateHours(tx, spot, remainderOf(spot, tx.now));
-  await insertAbsence(tx, spot.assigneeId, opened);
-  await announceChange(tx, caller, {
-    memberId: spot.assigneeId,
-    spot: opened,
-    summary: `Marked ${spot.assigneeName} out`,
-    title: 'You were marked out',
-    details: describeSpot(opened, tx.department.timezone),
-    reason,
-  });
-  return { shift: await readShift(tx, caller, spot.shiftId), openSpotId: opened.id };
 }
 
 function mayStillLeave(tx: Tx, spot: HeldSpotRow): boolean {

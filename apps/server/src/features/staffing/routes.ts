@@ -11,8 +11,9 @@ import {
 import { departmentRoute, type Route } from '../../http/route';
 import { correctTimes } from './correctTimes';
 import { listMemberChoices } from './listMemberChoices';
+import { markOut } from './markOut';
 import { moveMember } from './moveMember';
-import { markOut, release } from './release';
+import { release } from './release';
 
 export const staffingRoutes: Route[] = [
   departmentRoute({

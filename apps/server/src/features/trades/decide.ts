@@ -10,12 +10,12 @@ import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
 import { listOfficerIds } from '../alerts/queries';
 import type { Caller } from '../sessions/authenticate';
-import { handOver } from './handOver';
-import { findDeciderRefusal, findExchangeRefusal } from './judge';
+import { completeTrade } from './completeTrade';
 import { lockTrade } from './lockTrade';
 import { loadParties } from './parties';
 import type { TradeRow } from './queries';
 import { readTrade } from './readTrades';
+import { findDeciderRefusal, findExchangeRefusal } from './refusals';
 import { takeStep } from './takeStep';
 
 export async function approve(
@@ -28,8 +28,7 @@ export async function approve(
   const refusal = findExchangeRefusal(tx, caller, trade, await loadParties(tx, caller, [trade]));
   if (refusal) throw new Refused(refusal);
 
-  await takeStep(tx, caller, trade, 'approved');
-  await handOver(tx, trade);
+  await completeTrade(tx, caller, trade, 'approved');
   return readTrade(tx, caller, tradeId);
 }
 

@@ -16,11 +16,11 @@ import { canBeAsked, loadCandidates, refusalFor } from '../eligibility/candidate
 import { findPart } from '../parts/findPart';
 import type { Caller } from '../sessions/authenticate';
 import type { SpotRow } from '../spots/queries';
-import { summarize } from '../spots/summarize';
-import { findExchangeRefusal } from './judge';
+import { toSpotSummary } from '../spots/toSpotSummary';
 import { canStillBeTraded } from './offerSpot';
 import { loadParties } from './parties';
 import { listLiveTradesOn } from './queries';
+import { findExchangeRefusal } from './refusals';
 
 const SWAPS_LISTED_FOR = 90 * DAY;
 
@@ -76,7 +76,7 @@ export async function findSwapChoices(
     }));
   const parties = await loadParties(tx, caller, swaps);
   const allowed = swaps.filter((swap) => findExchangeRefusal(tx, caller, swap, parties) === null);
-  return { spots: allowed.map((swap) => summarize(swap.returnSpot)) };
+  return { spots: allowed.map((swap) => toSpotSummary(swap.returnSpot)) };
 }
 
 async function ownHours(tx: Tx, caller: Caller, spotId: string, part: Part): Promise<SpotRow> {

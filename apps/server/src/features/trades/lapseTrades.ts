@@ -1,6 +1,6 @@
 import type { Tx } from '../../db/transaction';
+import { announceStep } from './announceStep';
 import { listLiveTradesOn, type TradeRow, updateLiveTrade } from './queries';
-import { announceStep } from './takeStep';
 
 export async function lapseTrade(
   tx: Tx,

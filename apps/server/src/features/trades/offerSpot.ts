@@ -16,11 +16,11 @@ import { findPart } from '../parts/findPart';
 import { splitOff } from '../parts/splitSpot';
 import type { Caller } from '../sessions/authenticate';
 import { getSpot, lockPeopleThenSpots, type SpotRow } from '../spots/queries';
-import { findExchangeRefusal } from './judge';
+import { announceStep } from './announceStep';
 import { loadParties } from './parties';
 import { getTrade, insertTrade, listLiveTradesOn } from './queries';
 import { readTrade } from './readTrades';
-import { announceStep } from './takeStep';
+import { findExchangeRefusal } from './refusals';
 
 export async function offerSpot(tx: Tx, caller: Caller, offer: OfferBody): Promise<Trade> {
   const returnSpotId = offer.returnSpotId ?? null;

@@ -3,11 +3,11 @@ import { stateAt, type Trade } from '@rigseat/domain';
 import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
 import type { Caller } from '../sessions/authenticate';
-import { handOver } from './handOver';
-import { findPickUpRefusal } from './judge';
+import { completeTrade } from './completeTrade';
 import { lockTrade } from './lockTrade';
 import { loadParties } from './parties';
 import { readTrade } from './readTrades';
+import { findPickUpRefusal } from './refusals';
 import { takeStep } from './takeStep';
 
 export async function pickUp(tx: Tx, caller: Caller, tradeId: string): Promise<Trade> {
@@ -20,11 +20,7 @@ export async function pickUp(tx: Tx, caller: Caller, tradeId: string): Promise<T
   if (refusal) throw new Refused(refusal);
 
   const picked = { ...trade, toMemberId: caller.memberId, toName: caller.displayName };
-  if (tx.department.requiresTradeApproval) {
-    await takeStep(tx, caller, picked, 'pickedUp');
-  } else {
-    await takeStep(tx, caller, picked, 'completed');
-    await handOver(tx, picked);
-  }
+  if (tx.department.requiresTradeApproval) await takeStep(tx, caller, picked, 'pickedUp');
+  else await completeTrade(tx, caller, picked, 'completed');
   return readTrade(tx, caller, tradeId);
 }

@@ -13,10 +13,10 @@ import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
 import { listOfficerIds } from '../alerts/queries';
 import type { Caller } from '../sessions/authenticate';
-import { summarize } from '../spots/summarize';
-import { findDeciderRefusal, findExchangeRefusal, findPickUpRefusal } from './judge';
+import { toSpotSummary } from '../spots/toSpotSummary';
 import { loadParties, maySee } from './parties';
 import { getTrade, listLiveTrades, listTradesOf, type TradeRow } from './queries';
+import { findDeciderRefusal, findExchangeRefusal, findPickUpRefusal } from './refusals';
 
 const ENDED_TRADES_SHOWN_FOR = 60 * DAY;
 
@@ -42,8 +42,8 @@ async function presentTrades(tx: Tx, caller: Caller, trades: TradeRow[]): Promis
     .map((trade) => ({
       ...trade,
       state: stateAt(trade, tx.now),
-      spot: summarize(trade.spot),
-      returnSpot: trade.returnSpot && summarize(trade.returnSpot),
+      spot: toSpotSummary(trade.spot),
+      returnSpot: trade.returnSpot && toSpotSummary(trade.returnSpot),
       refusal: refusalOf(trade),
       ...storyFor(caller, trade),
     }));

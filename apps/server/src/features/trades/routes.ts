@@ -14,12 +14,14 @@ import {
 } from '@rigseat/domain';
 
 import { departmentRoute, type Route } from '../../http/route';
+import { backOut } from './backOut';
+import { cancelOffer } from './cancelOffer';
 import { approve, decline } from './decide';
 import { findPartners, findSwapChoices } from './findPartners';
 import { offerSpot } from './offerSpot';
 import { pickUp } from './pickUp';
 import { readApprovals, readGiveaways, readMyTrades, readTrade } from './readTrades';
-import { backOut, cancelOffer, turnDown } from './withdraw';
+import { turnDown } from './turnDown';
 
 export const tradeRoutes: Route[] = [
   departmentRoute({

@@ -13,9 +13,9 @@ import type { Tx } from '../../db/transaction';
 import { refusalFor } from '../eligibility/candidates';
 import type { Caller } from '../sessions/authenticate';
 import type { SpotRow } from '../spots/queries';
-import { findPickUpRefusal } from '../trades/judge';
 import { maySee, type Parties } from '../trades/parties';
 import type { TradeRow } from '../trades/queries';
+import { findPickUpRefusal } from '../trades/refusals';
 
 export type Viewer = { caller: Caller; candidate: Candidate; parties: Parties };
 

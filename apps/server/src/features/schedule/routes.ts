@@ -13,7 +13,7 @@ import { presentShifts } from './presentShifts';
 import { readShiftDetail } from './readShift';
 import { rowsOfMonth } from './rowsOfMonth';
 
-export const monthRoutes: Route[] = [
+export const scheduleRoutes: Route[] = [
   departmentRoute({
     method: 'get',
     path: '/months/:month',
