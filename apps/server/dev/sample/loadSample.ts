@@ -4,7 +4,8 @@ import { localDate } from '@rigseat/domain';
 
 import type { Db } from '../../src/db/connect';
 import type { Tx } from '../../src/db/transaction';
-import { enterDepartment, insertDepartment } from '../../src/features/departments/queries';
+import { enterDepartment } from '../../src/db/walls';
+import { insertDepartment } from '../../src/features/departments/queries';
 import type { Caller } from '../../src/features/sessions/authenticate';
 import type { Services } from '../../src/services';
 import { insertAccount, insertMember } from '../builders';
@@ -38,8 +39,8 @@ export async function loadSample({ db, clock }: Pick<Services, 'db' | 'clock'>):
     await addEmptyDepartment(transaction, passwordHash);
     await insertAccount(transaction, LOGINS.uninvited.email, passwordHash);
 
-    const { scheduleVersion, ...department } = await enterDepartment(transaction, departmentId);
-    const tx = { db: transaction, department, scheduleVersion, now: clock.now() };
+    const entered = await enterDepartment(transaction, departmentId);
+    const tx = { ...entered, db: transaction, now: clock.now() };
     await addPatterns(tx, await callerNamed(tx, 'dana'), today);
     await addSchedule(tx, today);
     await addStories(tx, (firstName) => callerNamed(tx, firstName));

@@ -1,8 +1,8 @@
 import type { Department, Instant } from '@rigseat/domain';
 
-import { enterDepartment } from '../features/departments/queries';
 import type { Services } from '../services';
 import type { Db } from './connect';
+import { enterDepartment } from './walls';
 
 /** One transaction that sees one department's rows, at one time on the clock. */
 export type Tx = { db: Db; department: Department; scheduleVersion: string; now: Instant };
@@ -13,11 +13,7 @@ export function inDepartment<Result>(
   work: (tx: Tx) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction().execute(async (transaction) => {
-    const { scheduleVersion, ...department } = await enterDepartment(
-      transaction,
-      departmentId,
-      accountId,
-    );
-    return work({ db: transaction, department, scheduleVersion, now: clock.now() });
+    const entered = await enterDepartment(transaction, departmentId, accountId);
+    return work({ ...entered, db: transaction, now: clock.now() });
   });
 }

@@ -6,5 +6,5 @@ export const schedule: Record<string, string> = {
   morningRounds: '*/5 * * * *',
   flags: '*/10 * * * *',
   purgeAlerts: '23 * * * *',
-  purgeAccounts: '43 8 * * *',
+  purgeSignIns: '43 8 * * *',
 };

@@ -1,7 +1,8 @@
 import { mailAlerts, pushAlerts } from '../features/alerts/deliver';
 import { mailReset } from '../features/auth/passwordReset';
-import { purgeAccounts } from '../features/auth/purgeAccounts';
-import { reviewRosterAgain } from '../features/departments/reviewRoster';
+import { purgeSignIns } from '../features/auth/purgeSignIns';
+import { lockAndReview } from '../features/flags/lockAndReview';
+import { reviewRosterAgain } from '../features/flags/reviewRoster';
 import { mailInvitation } from '../features/invitations/mailInvitation';
 import { publishNextStep } from '../features/publishing/publishNextStep';
 import { listMembersToRemind } from '../features/reminders/queries';
@@ -10,7 +11,6 @@ import { lapseStartedTrades } from '../features/sweeps/lapseStartedTrades';
 import { findMorningRounds, sendMorningRound } from '../features/sweeps/morningRound';
 import { purgeAlerts } from '../features/sweeps/purgeAlerts';
 import { listMembersToReview, listStartedTrades } from '../features/sweeps/queries';
-import { reviewFlags } from '../features/sweeps/reviewFlags';
 import type { Services } from '../services';
 import { PRIORITY, tidyJobs } from './queries';
 import { sweep } from './sweep';
@@ -28,9 +28,9 @@ export const tasks: Record<string, Task> = {
     act: sendMorningRound,
     priority: PRIORITY.bulk,
   }),
-  ...sweep('flags', { find: listMembersToReview, act: reviewFlags, priority: PRIORITY.bulk }),
+  ...sweep('flags', { find: listMembersToReview, act: lockAndReview, priority: PRIORITY.bulk }),
   reviewRosterAgain,
-  purgeAccounts,
+  purgeSignIns,
   purgeAlerts,
   tidyJobs: ({ db }) => tidyJobs(db),
 };

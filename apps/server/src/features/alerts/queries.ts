@@ -52,15 +52,3 @@ export async function insertAlertsAndJobs(
     from jobs having count(*) > 0
   `.execute(tx.db);
 }
-
-/** The officers and admins who can sign in. */
-export async function listOfficerIds(tx: Tx): Promise<string[]> {
-  const officers = await tx.db
-    .selectFrom('members')
-    .select('id')
-    .where('role', '<>', 'member')
-    .where('accountId', 'is not', null)
-    .where('removedAt', 'is', null)
-    .execute();
-  return officers.map(({ id }) => id);
-}

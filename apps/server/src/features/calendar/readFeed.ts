@@ -5,8 +5,8 @@ import { addTime, DAY, notFound } from '@rigseat/domain';
 import { inDepartment, type Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
 import type { Services } from '../../services';
-import { listSpotsEndingAfter } from '../duty/queries';
 import { listMemberships } from '../sessions/queries';
+import { listSpotsEndingAfter } from '../spots/queries';
 import { findLink } from './queries';
 
 const PAST_SHOWN = 90 * DAY;

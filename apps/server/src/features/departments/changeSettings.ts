@@ -2,12 +2,12 @@ import type { Department } from '@rigseat/domain';
 import type { DepartmentChanges, DepartmentSettings } from '@rigseat/domain/admin';
 
 import type { Tx } from '../../db/transaction';
+import { reviewRoster } from '../flags/reviewRoster';
 import { describeChanges } from '../history/describeChanges';
 import { recordHistory } from '../history/queries';
 import { sendWaitingInvitations } from '../invitations/invite';
 import type { Caller } from '../sessions/authenticate';
 import { updateDepartment } from './queries';
-import { reviewRoster } from './reviewRoster';
 
 const LABELS: Record<keyof DepartmentSettings, string> = {
   name: 'name',

@@ -1,11 +1,12 @@
 import { alreadyJoined } from '@rigseat/domain/admin';
 
 import type { Db } from '../../db/connect';
+import { enterDepartment } from '../../db/walls';
 import { Refused } from '../../refused';
 import { type InvitationServices, mailInvitation } from '../invitations/mailInvitation';
 import { replaceInvitations, startInvitations } from '../invitations/queries';
 import { insertMember } from '../members/queries';
-import { enterDepartment, findAdminOf, type FirstAdmin, insertDepartment } from './queries';
+import { findAdminOf, type FirstAdmin, insertDepartment } from './queries';
 import type { Founding } from './readFounding';
 
 /**
@@ -20,8 +21,7 @@ export function foundDepartment(
     const known = await findAdminOf(db, founding.name, founding.adminEmail);
     const { departmentId, memberId } = known ?? (await insertWithAdmin(db, founding));
 
-    const { scheduleVersion, ...department } = await enterDepartment(db, departmentId);
-    const tx = { db, department, scheduleVersion, now: services.clock.now() };
+    const tx = { ...(await enterDepartment(db, departmentId)), db, now: services.clock.now() };
     await replaceInvitations(tx, [memberId]);
     const [invitation] = await startInvitations(tx);
     if (!invitation) throw new Refused(alreadyJoined(founding.adminEmail));

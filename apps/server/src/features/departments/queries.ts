@@ -4,8 +4,8 @@ import type { Department } from '@rigseat/domain';
 import type { Checklist, DepartmentChanges } from '@rigseat/domain/admin';
 
 import type { Db } from '../../db/connect';
-import { planForLookUps } from '../../db/planning';
 import type { Tx } from '../../db/transaction';
+import { enterDepartment } from '../../db/walls';
 
 const FIRST_QUALIFICATIONS = [
   { key: 'firefighter', name: 'Firefighter' },
@@ -31,52 +31,13 @@ export async function insertDepartment(db: Db, department: NewDepartment): Promi
   return id;
 }
 
-type EnteredDepartment = Department & { scheduleVersion: string };
-
-/** Reads the department's settings, and walls the rest of the transaction in with its rows. */
-export async function enterDepartment(
-  db: Db,
-  departmentId: string,
-  accountId = '',
-): Promise<EnteredDepartment> {
-  const { rows } = await sql<EnteredDepartment & { walls: string }>`
-    select
-      departments.*,
-      schedule_versions.version as schedule_version,
-      (
-        select coalesce(json_agg(listed), '[]') from (
-          select key, name, covers, needs_certification
-          from qualifications where department_id = departments.id order by position
-        ) as listed
-      ) as qualifications,
-      concat(
-        set_config('rigseat.department_id', departments.id::text, true),
-        set_config('rigseat.account_id', ${accountId}, true),
-        set_config('role', 'rigseat_app', true),
-        ${planForLookUps}
-      ) as walls
-    from departments
-    join schedule_versions on schedule_versions.department_id = departments.id
-    where departments.id = ${departmentId}
-  `.execute(db);
-  if (!rows[0]) throw new Error(`There is no department ${departmentId}`);
-
-  const { walls, ...department } = rows[0];
-  return department;
-}
-
 /**
  * Changes to the set-up and the roster go one at a time, and take this lock before any other.
  * Returns the transaction with the department as the change before left it.
  */
 export async function lockSetUp(tx: Tx, accountId?: string): Promise<Tx> {
   await tx.db.selectFrom('departments').select('id').forNoKeyUpdate().execute();
-  const { scheduleVersion, ...department } = await enterDepartment(
-    tx.db,
-    tx.department.id,
-    accountId,
-  );
-  return { ...tx, department, scheduleVersion };
+  return { ...tx, ...(await enterDepartment(tx.db, tx.department.id, accountId)) };
 }
 
 export async function updateDepartment(tx: Tx, changes: DepartmentChanges): Promise<void> {

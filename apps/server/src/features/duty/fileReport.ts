@@ -16,8 +16,8 @@ import {
 
 import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
-import { listOfficerIds } from '../alerts/queries';
 import { sendAlerts } from '../alerts/sendAlerts';
+import { listOfficerIds } from '../members/queries';
 import type { Caller } from '../sessions/authenticate';
 import { getSpot, lockPeopleThenSpots, type SpotRow } from '../spots/queries';
 import { findReport, insertReport } from './queries';

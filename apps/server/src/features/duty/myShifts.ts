@@ -17,10 +17,9 @@ import {
 
 import type { Tx } from '../../db/transaction';
 import type { Caller } from '../sessions/authenticate';
-import type { SpotRow } from '../spots/queries';
+import { listSpotsEndedBy, listSpotsEndingAfter, type SpotRow } from '../spots/queries';
 import { toSpotSummary } from '../spots/toSpotSummary';
 import { listLiveOffersOf } from '../trades/queries';
-import { listSpotsEndedBy, listSpotsEndingAfter } from './queries';
 
 const PAGE_SIZE = 30;
 

@@ -1,7 +1,6 @@
 import type { ClockIn, Instant, ReportBody, ShiftReport } from '@rigseat/domain';
 
 import type { Tx } from '../../db/transaction';
-import type { SpotRow } from '../spots/queries';
 
 type Holder = { spotId: string; memberId: string };
 
@@ -49,23 +48,15 @@ export function insertReport(tx: Tx, holder: Holder, report: ReportBody): Promis
     .executeTakeFirstOrThrow();
 }
 
-function selectSpotsOf(tx: Tx, memberId: string) {
-  return tx.db.selectFrom('scheduledSpots').selectAll().where('assigneeId', '=', memberId);
-}
+type Times = Holder & { at: Instant; correctedEndAt?: Instant };
 
-export function listSpotsEndingAfter(tx: Tx, memberId: string, time: Instant): Promise<SpotRow[]> {
-  return selectSpotsOf(tx, memberId).where('end', '>', time).orderBy('end').execute();
-}
-
-export function listSpotsEndedBy(
-  tx: Tx,
-  memberId: string,
-  time: Instant,
-  limit: number,
-): Promise<SpotRow[]> {
-  return selectSpotsOf(tx, memberId)
-    .where('end', '<=', time)
-    .orderBy('end', 'desc')
-    .limit(limit)
+export async function saveClockIn(tx: Tx, times: Times): Promise<void> {
+  const { at, correctedEndAt } = times;
+  await tx.db
+    .insertInto('clockIns')
+    .values(times)
+    .onConflict((conflict) =>
+      conflict.columns(['spotId', 'memberId']).doUpdateSet({ at, correctedEndAt }),
+    )
     .execute();
 }

@@ -2,8 +2,9 @@ import { type Candidate, countOf, describeSpot, groupBy } from '@rigseat/domain'
 
 import type { Tx } from '../../db/transaction';
 import { listLines } from '../alerts/listLines';
-import { listOfficerIds, type NewAlert } from '../alerts/queries';
+import type { NewAlert } from '../alerts/queries';
 import { sendAlerts } from '../alerts/sendAlerts';
+import { listOfficerIds } from '../members/queries';
 import type { SpotRow } from '../spots/queries';
 
 export type NewFlag = { spot: SpotRow; assignee: Candidate; flag: string; ownWords: string };

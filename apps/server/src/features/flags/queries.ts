@@ -2,15 +2,6 @@ import { sql } from 'kysely';
 
 import type { Tx } from '../../db/transaction';
 
-export async function listRosterIds(tx: Tx): Promise<string[]> {
-  const members = await tx.db
-    .selectFrom('members')
-    .select('id')
-    .where('removedAt', 'is', null)
-    .execute();
-  return members.map(({ id }) => id);
-}
-
 export async function updateFlags(
   tx: Tx,
   flags: { id: string; flag: string | null }[],

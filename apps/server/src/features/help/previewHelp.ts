@@ -4,8 +4,8 @@ import type { Tx } from '../../db/transaction';
 import { canBeAsked, loadCandidates, type RosterCandidate } from '../eligibility/candidates';
 import { getSpot, type SpotRow } from '../spots/queries';
 import { loadAwayCheck } from '../timeAway/loadAwayCheck';
+import { nextRequestAt } from './nextRequestAt';
 import { listContacts, listRequestsFor, type RequestRow } from './queries';
-import { nextRequestAt } from './wait';
 
 export async function previewHelp(tx: Tx, spotId: string): Promise<HelpPreview> {
   const spot = await getSpot(tx, spotId);

@@ -96,10 +96,7 @@ export async function closeFilledRequests(tx: Tx, spotIds: string[]): Promise<Fi
     returning
       seat.id, shift_id, shift_name, station, is_home_shift, label, officer_id,
       request.starts_at as start, request.ends_at as "end",
-      exists (
-        select from members
-        where id = officer_id and account_id::text = current_setting('rigseat.account_id')
-      ) as is_officers_own_doing,
+      ${isCaller('officerId')} as is_officers_own_doing,
       array(
         select display_name from spots as part join members on members.id = part.assignee_id
         where ${isPartOfRequest} group by members.id order by min(part.starts_at)

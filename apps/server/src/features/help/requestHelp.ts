@@ -16,8 +16,8 @@ import { canBeAsked, loadCandidates } from '../eligibility/candidates';
 import { recordHistory } from '../history/queries';
 import type { Caller } from '../sessions/authenticate';
 import { getSpot, lockPeopleThenSpots } from '../spots/queries';
+import { nextRequestAt } from './nextRequestAt';
 import { insertRequest, listRequestsFor } from './queries';
-import { nextRequestAt } from './wait';
 
 export async function requestHelp(
   tx: Tx,

@@ -11,10 +11,10 @@ import { type Account, findAccount, insertNewAccount } from '../auth/accountQuer
 import { checkPassword, type Network } from '../auth/checkPassword';
 import { fingerprint } from '../auth/secrets';
 import { lockSetUp } from '../departments/queries';
+import { lockAndReview } from '../flags/lockAndReview';
 import { recordHistory } from '../history/queries';
 import { updateMember } from '../members/queries';
 import { deleteSessionsOf, listMemberships } from '../sessions/queries';
-import { reviewFlags } from '../sweeps/reviewFlags';
 import { findLiveInvitation, type InvitationRow, voidInvitations } from './queries';
 
 export async function readInvitation(services: Services, token: string): Promise<Invitation> {
@@ -44,12 +44,12 @@ export async function acceptInvitation(
     );
     await voidInvitations(tx, [memberId]);
     await recordHistory(tx, { actorId: memberId, summary: 'Accepted their invitation' });
-    await reviewFlags(tx, [memberId]);
+    await lockAndReview(tx, [memberId]);
   });
 
   // An overlap that has come to light is flagged on both sides.
   for (const other of otherMemberships) {
-    await inDepartment(services, other, (tx) => reviewFlags(tx, [other.memberId]));
+    await inDepartment(services, other, (tx) => lockAndReview(tx, [other.memberId]));
   }
 }
 

@@ -87,3 +87,24 @@ export async function replaceTypedCertifications(
     .values(certifications.map((certification) => ({ ...certification, memberId })))
     .execute();
 }
+
+export async function listRosterIds(tx: Tx): Promise<string[]> {
+  const members = await tx.db
+    .selectFrom('members')
+    .select('id')
+    .where('removedAt', 'is', null)
+    .execute();
+  return members.map(({ id }) => id);
+}
+
+/** The officers and admins who can sign in. */
+export async function listOfficerIds(tx: Tx): Promise<string[]> {
+  const officers = await tx.db
+    .selectFrom('members')
+    .select('id')
+    .where('role', '<>', 'member')
+    .where('accountId', 'is not', null)
+    .where('removedAt', 'is', null)
+    .execute();
+  return officers.map(({ id }) => id);
+}

@@ -5,8 +5,8 @@ import { findRotationRefusal, type Pattern, type PatternBody } from '@rigseat/do
 
 import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
-import { listRosterIds } from '../flags/queries';
 import { recordHistory } from '../history/queries';
+import { listRosterIds } from '../members/queries';
 import type { Caller } from '../sessions/authenticate';
 import { listStations } from '../stations/queries';
 import { lockTemplate } from '../templates/queries';

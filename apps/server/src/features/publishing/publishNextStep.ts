@@ -10,8 +10,9 @@ import type { Services } from '../../services';
 import { findPattern } from '../patterns/queries';
 import { changeAssignees } from '../spots/changeAssignees';
 import { listSpotsOfShifts, lockPeopleThenSpots } from '../spots/queries';
+import { lockStation } from '../stations/queries';
 import { findTemplate } from '../templates/queries';
-import { announce, sumByMember } from './announce';
+import { announcePlacements, sumByMember } from './announcePlacements';
 import { planStep } from './planStep';
 import {
   finishStep,
@@ -21,7 +22,7 @@ import {
   type StepResult,
 } from './queries';
 import { crewMemberIds } from './seating';
-import { insertPublishedShifts, listShiftsToFill, lockStation } from './shiftQueries';
+import { insertPublishedShifts, listShiftsToFill } from './shiftQueries';
 
 const payloadSchema = z.object({ departmentId: idSchema, publicationId: idSchema });
 
@@ -42,7 +43,7 @@ export async function publishNextStep(services: Services, payload: unknown): Pro
       await enqueueNextStep(tx, publicationId);
     } else {
       const results = await listStepResults(tx, publicationId);
-      await announce(
+      await announcePlacements(
         tx,
         results.flatMap(({ placements }) => placements),
       );

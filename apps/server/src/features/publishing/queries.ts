@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Publication, PublishBody, PublishOutcome } from '@rigseat/domain/admin';
 
 import type { Tx } from '../../db/transaction';
-import type { Placement } from './announce';
+import type { Placement } from './announcePlacements';
 import type { Step } from './step';
 
 export type SavedStep = Omit<Step, 'pattern' | 'template'> & {

@@ -10,14 +10,6 @@ import type { Step } from './step';
 
 export type KnownShift = ShiftIdentity & { day: string; isCancelled: boolean };
 
-/** Whoever adds a shift takes this lock, before any person's. False when the station was removed. */
-export async function lockStation(tx: Tx, stationId: string): Promise<boolean> {
-  const { rows } = await sql`
-    select id from stations where id = ${stationId} and removed_at is null for no key update
-  `.execute(tx.db);
-  return rows.length > 0;
-}
-
 /** The station's shifts on the step's days: as they were published, and as they stand now. */
 export async function listKnownShifts(tx: Tx, { pattern, from, to }: Step): Promise<KnownShift[]> {
   const { timezone } = tx.department;

@@ -17,7 +17,7 @@ import {
 import { refuseDuplicate } from '../../db/refuseDuplicate';
 import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
-import { reviewRoster } from '../departments/reviewRoster';
+import { reviewRoster } from '../flags/reviewRoster';
 import { describeChanges } from '../history/describeChanges';
 import { recordHistory } from '../history/queries';
 import type { Caller } from '../sessions/authenticate';

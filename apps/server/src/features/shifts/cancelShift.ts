@@ -8,7 +8,7 @@ import { changeAssignees } from '../spots/changeAssignees';
 import type { SpotRow } from '../spots/queries';
 import { markCancelled } from './editQueries';
 import { refuseIfWorked } from './refuseIfWorked';
-import { sendNotices } from './sendNotices';
+import { sendShiftNews } from './sendShiftNews';
 import { andLater, describeShift, idsInScope, lockShifts, pickShift } from './wholeShifts';
 
 export async function cancelShift(
@@ -29,12 +29,12 @@ export async function cancelShift(
     shifts.map(({ id }) => id),
   );
 
-  const notices = spots.map((spot) => ({
+  const news = spots.map((spot) => ({
     memberId: spot.assigneeId,
     shiftId: spot.shiftId,
     line: describeSpot(spot, timezone),
   }));
-  await sendNotices(tx, 'cancelled', notices, reason);
+  await sendShiftNews(tx, 'cancelled', news, reason);
   await recordHistory(tx, {
     actorId: caller.memberId,
     summary: `Cancelled the shift ${describeShift(chosen, timezone)}${andLater(shifts)}`,

@@ -3,7 +3,7 @@ import { describeSpot, formatDay, lengthInHours } from '@rigseat/domain';
 import type { Tx } from '../../db/transaction';
 import type { SpotRow } from '../spots/queries';
 import { listLiveTradesOn } from '../trades/queries';
-import { sendNotices } from './sendNotices';
+import { sendShiftNews } from './sendShiftNews';
 
 /** `after` is missing for a spot that an edit drops. */
 export type SpotChange = { before: SpotRow; after: SpotRow | undefined };
@@ -17,7 +17,7 @@ export async function tellThoseAffected(tx: Tx, changes: SpotChange[]): Promise<
     takers.set(trade.spotId, trade.toMemberId).set(trade.returnSpotId, trade.fromMemberId);
   }
 
-  const notices = changes.flatMap(({ before, after }) => {
+  const news = changes.flatMap(({ before, after }) => {
     const was = describeInFull(before, timezone);
     const is = after && describeInFull(after, timezone);
     if (is === was) return [];
@@ -26,7 +26,7 @@ export async function tellThoseAffected(tx: Tx, changes: SpotChange[]): Promise<
     const memberIds = [before.assigneeId, takers.get(before.id) ?? null];
     return memberIds.map((memberId) => ({ memberId, shiftId: before.shiftId, line }));
   });
-  await sendNotices(tx, 'changed', notices);
+  await sendShiftNews(tx, 'changed', news);
 }
 
 // Without its last day, 24 hours from 07:00 would read the same as 48.

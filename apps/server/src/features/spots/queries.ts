@@ -76,3 +76,24 @@ export async function updateAssignees(tx: Tx, assignees: NewAssignee[]): Promise
     where spots.id = next."spotId" and spots.id = any(${assignees.map(({ spotId }) => spotId)})
   `.execute(tx.db);
 }
+
+function selectSpotsOf(tx: Tx, memberId: string) {
+  return tx.db.selectFrom('scheduledSpots').selectAll().where('assigneeId', '=', memberId);
+}
+
+export function listSpotsEndingAfter(tx: Tx, memberId: string, time: Instant): Promise<SpotRow[]> {
+  return selectSpotsOf(tx, memberId).where('end', '>', time).orderBy('end').execute();
+}
+
+export function listSpotsEndedBy(
+  tx: Tx,
+  memberId: string,
+  time: Instant,
+  limit: number,
+): Promise<SpotRow[]> {
+  return selectSpotsOf(tx, memberId)
+    .where('end', '<=', time)
+    .orderBy('end', 'desc')
+    .limit(limit)
+    .execute();
+}

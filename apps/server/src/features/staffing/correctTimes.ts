@@ -13,13 +13,13 @@ import {
 
 import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
+import { saveClockIn } from '../duty/queries';
 import { readShift } from '../schedule/readShift';
 import type { Caller } from '../sessions/authenticate';
 import type { SpotRow } from '../spots/queries';
 import { lapseTradesOn } from '../trades/lapseTrades';
 import { announceChange } from './announceChange';
 import { lockHeldSpot } from './lockHeldSpot';
-import { saveClockIn } from './queries';
 
 const EARLIEST_ARRIVAL = 12 * HOUR;
 

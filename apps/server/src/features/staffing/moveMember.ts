@@ -16,6 +16,7 @@ import {
 import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
 import { alertOpenSpots } from '../alerts/alertOpenSpots';
+import { saveClockIn } from '../duty/queries';
 import { loadCandidate } from '../eligibility/candidates';
 import { shrinkSpot } from '../parts/splitSpot';
 import { vacateHours } from '../parts/vacateHours';
@@ -25,7 +26,6 @@ import { changeAssignees } from '../spots/changeAssignees';
 import { getSpot, lockPeopleThenSpots, type SpotRow } from '../spots/queries';
 import { announceChange } from './announceChange';
 import { checkPlacement } from './checkPlacement';
-import { saveClockIn } from './queries';
 
 export async function moveMember(
   tx: Tx,

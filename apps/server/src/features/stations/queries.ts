@@ -45,3 +45,11 @@ export async function countUpcomingShiftsAt(tx: Tx, stationId: string): Promise<
     .executeTakeFirstOrThrow();
   return count;
 }
+
+/** Whoever adds a shift takes this lock, before any person's. False when the station was removed. */
+export async function lockStation(tx: Tx, stationId: string): Promise<boolean> {
+  const { rows } = await sql`
+    select id from stations where id = ${stationId} and removed_at is null for no key update
+  `.execute(tx.db);
+  return rows.length > 0;
+}

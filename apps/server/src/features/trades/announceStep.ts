@@ -1,9 +1,9 @@
 import type { TradeStep } from '@rigseat/domain';
 
 import type { Tx } from '../../db/transaction';
-import { listOfficerIds } from '../alerts/queries';
 import { sendAlerts } from '../alerts/sendAlerts';
 import { recordHistory } from '../history/queries';
+import { listOfficerIds } from '../members/queries';
 import { insertTradeEvent, type TradeRow } from './queries';
 import { decidersOf } from './refusals';
 import { describeTrade, stepTitle } from './wording';

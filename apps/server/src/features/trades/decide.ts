@@ -8,7 +8,7 @@ import {
 
 import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
-import { listOfficerIds } from '../alerts/queries';
+import { listOfficerIds } from '../members/queries';
 import type { Caller } from '../sessions/authenticate';
 import { completeTrade } from './completeTrade';
 import { lockTrade } from './lockTrade';

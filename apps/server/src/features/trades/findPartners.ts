@@ -11,11 +11,10 @@ import {
 
 import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
-import { listSpotsEndingAfter } from '../duty/queries';
 import { canBeAsked, loadCandidates, refusalFor } from '../eligibility/candidates';
 import { findPart } from '../parts/findPart';
 import type { Caller } from '../sessions/authenticate';
-import type { SpotRow } from '../spots/queries';
+import { listSpotsEndingAfter, type SpotRow } from '../spots/queries';
 import { toSpotSummary } from '../spots/toSpotSummary';
 import { canStillBeTraded } from './offerSpot';
 import { loadParties } from './parties';

@@ -2,7 +2,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import { logIn } from '../../../../test/accounts';
 import { aClient, aDepartment, at, world } from '../../../../test/harness';
-import { purgeAccounts } from '../purgeAccounts';
+import { purgeSignIns } from '../purgeSignIns';
 
 beforeEach(() => vi.setSystemTime(at('2027-06-01 12:00')));
 afterEach(() => vi.useRealTimers());
@@ -17,7 +17,7 @@ test.each([
   await aClient().post('/auth/forgot-password', { email: officer.email });
 
   world.setTime(time);
-  await purgeAccounts(world.services);
+  await purgeSignIns(world.services);
 
   const { rows } = await world.services.pool.query(`
     select 'challenges' as name from challenges

@@ -3,9 +3,9 @@ import { idParamsSchema } from '@rigseat/domain';
 import { inDepartment, type Tx } from '../../db/transaction';
 import { enqueueJobs } from '../../jobs/queries';
 import type { Services } from '../../services';
-import { listRosterIds } from '../flags/queries';
-import { reviewFlags } from '../sweeps/reviewFlags';
-import { lockSetUp } from './queries';
+import { lockSetUp } from '../departments/queries';
+import { listRosterIds } from '../members/queries';
+import { lockAndReview } from './lockAndReview';
 
 /** For a change of the rules that everyone is judged by. `tx.department` must hold the new ones. */
 export async function reviewRoster(tx: Tx): Promise<void> {
@@ -20,5 +20,5 @@ export async function reviewRosterAgain(services: Services, payload: unknown): P
 }
 
 async function reviewEveryone(tx: Tx): Promise<void> {
-  await reviewFlags(tx, await listRosterIds(tx));
+  await lockAndReview(tx, await listRosterIds(tx));
 }

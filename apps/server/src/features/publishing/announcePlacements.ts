@@ -13,7 +13,7 @@ export function sumByMember(placements: Placement[]): Placement[] {
   }));
 }
 
-export async function announce(tx: Tx, placements: Placement[]): Promise<void> {
+export async function announcePlacements(tx: Tx, placements: Placement[]): Promise<void> {
   const { timezone } = tx.department;
   const alerts = sumByMember(placements).map(({ memberId, count, shiftId, start }) => ({
     memberId,

@@ -5,16 +5,16 @@ import { listLines } from '../alerts/listLines';
 import { sendAlerts } from '../alerts/sendAlerts';
 
 /** A line for one member about one shift. Without a member, it goes to nobody. */
-export type Notice = { memberId: string | null; shiftId: string; line: string };
+export type ShiftNews = { memberId: string | null; shiftId: string; line: string };
 
 /** One alert a person, however many of their shifts it is about. */
-export async function sendNotices(
+export async function sendShiftNews(
   tx: Tx,
   event: 'changed' | 'cancelled',
-  notices: Notice[],
+  news: ShiftNews[],
   reason?: string,
 ): Promise<void> {
-  const alerts = [...groupBy(notices, ({ memberId }) => memberId)].flatMap(([memberId, own]) => {
+  const alerts = [...groupBy(news, ({ memberId }) => memberId)].flatMap(([memberId, own]) => {
     if (memberId === null) return [];
     const count = new Set(own.map(({ shiftId }) => shiftId)).size;
     const lines = listLines(own, ({ line }) => line);
