@@ -30,6 +30,7 @@ export * from './refusals/help';
 export * from './refusals/parts';
 export * from './refusals/schedule';
 export * from './refusals/staffing';
+export * from './refusals/timeAway';
 export * from './refusals/trades';
 export * from './rules/expiry';
 export * from './rules/fill';

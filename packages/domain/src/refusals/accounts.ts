@@ -1,6 +1,7 @@
 import { MINUTE } from '../time/instant';
 import { countOf } from '../wording';
 import type { Reason } from './codes';
+import { faultyField } from './general';
 
 export function wrongCredentials(): Reason {
   return { code: 'wrong_credentials', message: 'The e-mail address or password is wrong.' };
@@ -47,4 +48,8 @@ export function notFromWebsite(): Reason {
 
 export function unknownKey(): Reason {
   return { code: 'unknown_key', message: 'That department key is unknown or revoked.' };
+}
+
+export function notYourPassword(): Reason {
+  return faultyField('password', 'That is not your account’s password');
 }

@@ -1,5 +1,6 @@
 import { countOf } from '../wording';
 import type { Reason } from './codes';
+import { faultyField } from './general';
 
 export function notARoster(): Reason {
   return {
@@ -31,4 +32,8 @@ export function rosterChanged(): Reason {
     code: 'roster_changed',
     message: 'The roster changed after this preview, so nothing was imported. Take another look.',
   };
+}
+
+export function noSuchSheet(): Reason {
+  return faultyField('corrections.sheet', 'The file has no sheet of that name');
 }

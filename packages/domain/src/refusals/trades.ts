@@ -1,5 +1,6 @@
 import type { TradeState } from '../rules/tradeSteps';
 import type { Reason } from './codes';
+import { faultyField } from './general';
 
 export function alreadyInTrade(): Reason {
   return { code: 'already_in_trade', message: 'This spot is already part of a trade' };
@@ -37,4 +38,8 @@ export function offeredToAnother(): Reason {
 
 export function ownTrade(): Reason {
   return { code: 'own_trade', message: 'Another officer must decide a trade that you are part of' };
+}
+
+export function notTheirSpot(): Reason {
+  return faultyField('returnSpotId', 'Choose a spot that the other member holds');
 }

@@ -1,6 +1,12 @@
 import { hash } from '@node-rs/argon2';
 
-import { faultyField, linkExpired, type LoginBody, newPasswordSchema } from '@rigseat/domain';
+import {
+  faultyField,
+  linkExpired,
+  type LoginBody,
+  newPasswordSchema,
+  notYourPassword,
+} from '@rigseat/domain';
 import { type AcceptInvitationBody, alreadyJoined, type Invitation } from '@rigseat/domain/admin';
 
 import { refuseDuplicate } from '../../db/refuseDuplicate';
@@ -77,6 +83,6 @@ async function createOrOpenAccount(
   }
 
   const account = await checkPassword(services, login, network);
-  if (!account) throw new Refused(faultyField('password', 'That is not your account’s password'));
+  if (!account) throw new Refused(notYourPassword());
   return account;
 }

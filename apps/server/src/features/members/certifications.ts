@@ -1,5 +1,5 @@
-import { faultyField, type MyCertifications, qualificationName } from '@rigseat/domain';
-import type { CertificationsBody, Member } from '@rigseat/domain/admin';
+import { type MyCertifications, qualificationName } from '@rigseat/domain';
+import { type CertificationsBody, type Member, suppliedByTracker } from '@rigseat/domain/admin';
 
 import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
@@ -47,8 +47,7 @@ export async function setCertifications(
     const current = certificationOf(before, qualification);
     if (current?.source === 'tracker' && current.expiresOn !== expiresOn) {
       const name = qualificationName(qualification, tx.department.qualifications);
-      const message = `The certification tracker supplies the ${name} date. Change it there.`;
-      throw new Refused(faultyField(`certifications.${index}.expiresOn`, message));
+      throw new Refused(suppliedByTracker(`certifications.${index}.expiresOn`, name));
     }
   }
 

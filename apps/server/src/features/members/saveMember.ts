@@ -1,5 +1,9 @@
-import { faultyField } from '@rigseat/domain';
-import type { Member, MemberBody, MemberChanges } from '@rigseat/domain/admin';
+import {
+  addressTaken,
+  type Member,
+  type MemberBody,
+  type MemberChanges,
+} from '@rigseat/domain/admin';
 
 import { refuseDuplicate } from '../../db/refuseDuplicate';
 import type { Tx } from '../../db/transaction';
@@ -14,8 +18,6 @@ import { lockPeopleThenSpots } from '../spots/queries';
 import { keepAnAdmin } from './keepAnAdmin';
 import { insertMember, updateMember } from './queries';
 import { readMember } from './readMembers';
-
-const ADDRESS_TAKEN = faultyField('email', 'Another member has this address');
 
 const LABELS: Record<keyof MemberChanges, string> = {
   displayName: 'name',
@@ -35,7 +37,7 @@ export async function addMember(
 
   const memberId = await refuseDuplicate(
     insertMember(tx.db, { ...member, addedAt: tx.now }),
-    ADDRESS_TAKEN,
+    addressTaken(),
   );
   if (invite) await inviteMembers(tx, [memberId]);
   const added = await readMember(tx, memberId);
@@ -64,7 +66,7 @@ export async function editMember(
   );
   if (!description) return before;
 
-  await refuseDuplicate(updateMember(tx, memberId, changes), ADDRESS_TAKEN);
+  await refuseDuplicate(updateMember(tx, memberId, changes), addressTaken());
   await keepAnAdmin(tx);
   await recordHistory(tx, {
     actorId: caller.memberId,

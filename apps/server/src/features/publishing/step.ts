@@ -1,4 +1,4 @@
-import { addDays, daysBetween, faultyField, notFound } from '@rigseat/domain';
+import { addDays, daysBetween, noPatternChosen, notFound } from '@rigseat/domain';
 import type { Pattern, PublishBody, Template } from '@rigseat/domain/admin';
 
 import type { Tx } from '../../db/transaction';
@@ -18,7 +18,7 @@ export async function splitIntoSteps(
   const patterns = (await listPatterns(tx)).filter(({ id }) => patternIds?.includes(id) ?? true);
   if (patterns.length < new Set(patternIds).size) throw new Refused(notFound('pattern'));
   if (patterns.length === 0) {
-    throw new Refused(faultyField('patternIds', 'Choose at least one pattern'));
+    throw new Refused(noPatternChosen());
   }
 
   // Station shifts come first, so that a Home Shift never keeps a crew member off one.

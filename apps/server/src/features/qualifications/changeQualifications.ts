@@ -1,6 +1,5 @@
 import {
   countOf,
-  faultyField,
   keysCoveredBy,
   LIMITS,
   notFound,
@@ -8,7 +7,9 @@ import {
   qualificationName,
 } from '@rigseat/domain';
 import {
+  alreadyCovers,
   listFull,
+  nameTaken,
   type QualificationBody,
   type QualificationChanges,
   stillInUse,
@@ -25,8 +26,6 @@ import { checkKeys } from './checkKeys';
 import { namesOf } from './namesOf';
 import { deleteQualification, insertQualification, listUses, updateQualification } from './queries';
 
-const NAME_TAKEN = faultyField('name', 'Another qualification has this name');
-
 const LABELS = { name: 'name', covers: 'covers', needsCertification: 'needs a certification' };
 
 export async function addQualification(
@@ -40,7 +39,7 @@ export async function addQualification(
   checkKeys(tx, 'covers', covers);
 
   const qualification = { key: freeKeyFor(tx, name), name, covers, needsCertification };
-  await refuseDuplicate(insertQualification(tx, qualification), NAME_TAKEN);
+  await refuseDuplicate(insertQualification(tx, qualification), nameTaken('qualification'));
   await recordHistory(tx, { actorId: caller.memberId, summary: `Added the qualification ${name}` });
   return qualification;
 }
@@ -63,7 +62,7 @@ export async function editQualification(
   );
   if (!description) return before;
 
-  await refuseDuplicate(updateQualification(tx, key, changes), NAME_TAKEN);
+  await refuseDuplicate(updateQualification(tx, key, changes), nameTaken('qualification'));
   await recordHistory(tx, {
     actorId: caller.memberId,
     summary: `Changed the qualification ${before.name}: ${description}`,
@@ -98,9 +97,7 @@ function refuseCircle(tx: Tx, { key, name, covers }: Qualification): void {
   const { qualifications } = tx.department;
   const above = covers.find((covered) => keysCoveredBy(covered, qualifications).has(key));
   if (above) {
-    throw new Refused(
-      faultyField('covers', `${qualificationName(above, qualifications)} already covers ${name}`),
-    );
+    throw new Refused(alreadyCovers(qualificationName(above, qualifications), name));
   }
 }
 

@@ -1,4 +1,4 @@
-import { faultyField } from '@rigseat/domain';
+import { noSuchQualification } from '@rigseat/domain/admin';
 
 import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
@@ -8,6 +8,6 @@ export function checkKeys(tx: Tx, field: string, keys: string[] = []): void {
   const known = tx.department.qualifications.map(({ key }) => key);
   const unknown = keys.find((key) => !known.includes(key));
   if (unknown !== undefined) {
-    throw new Refused(faultyField(field, `This department has no qualification “${unknown}”`));
+    throw new Refused(noSuchQualification(field, unknown));
   }
 }

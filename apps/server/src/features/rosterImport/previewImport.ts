@@ -1,13 +1,13 @@
 import { createHash } from 'node:crypto';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 
-import { faultyField } from '@rigseat/domain';
 import {
   type Corrections,
   emptyFile,
   type Entry,
   type Layout,
   likeliestRoster,
+  noSuchSheet,
   planImport,
   readEntry,
   ROSTER_LIMITS,
@@ -28,9 +28,7 @@ const ROWS_AT_A_TIME = 100;
 function chooseSheet(sheets: Sheet[], chosen: string | undefined): Sheet {
   const sheet = chosen ? sheets.find(({ name }) => name === chosen) : likeliestRoster(sheets);
   if (sheet) return sheet;
-  throw new Refused(
-    chosen ? faultyField('corrections.sheet', 'The file has no sheet of that name') : emptyFile(),
-  );
+  throw new Refused(chosen ? noSuchSheet() : emptyFile());
 }
 
 async function readEntries(layout: Layout): Promise<Entry[]> {

@@ -1,4 +1,11 @@
-import { faultyField, formatMoment, narrowedTo, overlaps, type Shift } from '@rigseat/domain';
+import {
+  crewInThePast,
+  formatMoment,
+  narrowedTo,
+  nothingToCarry,
+  overlaps,
+  type Shift,
+} from '@rigseat/domain';
 import { findHoursRefusal, type ShiftEdit, type ShiftScope } from '@rigseat/domain/admin';
 
 import type { Tx } from '../../db/transaction';
@@ -29,10 +36,6 @@ import {
 } from './wholeShifts';
 
 const LABELS = { name: 'name', station: 'station', start: 'start', end: 'end', spots: 'spots' };
-const NOTHING_TO_CARRY = faultyField(
-  'scope',
-  'Later shifts get only what you change here, and nothing has changed',
-);
 
 export async function editShift(
   tx: Tx,
@@ -40,7 +43,7 @@ export async function editShift(
   { shiftId, scope }: { shiftId: string; scope: ShiftScope },
   edit: ShiftEdit,
 ): Promise<Shift> {
-  if (scope === 'later' && Object.keys(edit).length === 0) throw new Refused(NOTHING_TO_CARRY);
+  if (scope === 'later' && Object.keys(edit).length === 0) throw new Refused(nothingToCarry());
 
   const { timezone } = tx.department;
   const station = edit.station ? await findOrAddStation(tx, edit.station) : undefined;
@@ -89,7 +92,7 @@ async function keepThePast(tx: Tx, changes: SpotChange[]): Promise<void> {
     displaced.map(({ before }) => before),
   );
   if (displaced.some(({ after }) => after?.assigneeId && after.end <= tx.now)) {
-    throw new Refused(faultyField('start', 'A shift with a crew cannot move into the past'));
+    throw new Refused(crewInThePast());
   }
 }
 

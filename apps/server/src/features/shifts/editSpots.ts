@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { faultyField, LIMITS, scheduleChanged } from '@rigseat/domain';
+import { LIMITS, scheduleChanged, wrongSpotCount } from '@rigseat/domain';
 import type { EditedSpot, SpotNeeds } from '@rigseat/domain/admin';
 
 import { Refused } from '../../refused';
@@ -77,8 +77,7 @@ export function editSpots(shift: WholeShift, chosen: WholeShift, edited: EditedS
 
   const seatCount = new Set(kept.map(({ seatId }) => seatId)).size + added.length;
   if (seatCount === 0 || seatCount > LIMITS.spotsPerShift) {
-    const message = `This would leave a later shift with ${seatCount} spots; it can have 1 to ${LIMITS.spotsPerShift}`;
-    throw new Refused(faultyField('spots', message));
+    throw new Refused(wrongSpotCount(seatCount));
   }
   return [...kept, ...added];
 }

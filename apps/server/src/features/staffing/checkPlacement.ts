@@ -1,4 +1,9 @@
-import { canBeOverridden, type Candidate, faultyField, type WantedSpot } from '@rigseat/domain';
+import {
+  canBeOverridden,
+  type Candidate,
+  overrideNeedsReason,
+  type WantedSpot,
+} from '@rigseat/domain';
 
 import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
@@ -17,6 +22,6 @@ export function checkPlacement(
   if (!refusal) return '';
 
   if (!override || !canBeOverridden(refusal)) throw new Refused(refusal);
-  if (!reason) throw new Refused(faultyField('reason', 'Give a reason for passing the limit'));
+  if (!reason) throw new Refused(overrideNeedsReason());
   return ` past a limit (${refusal.message})`;
 }

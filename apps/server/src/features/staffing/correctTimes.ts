@@ -1,6 +1,10 @@
 import {
   addTime,
+  clockInInTheFuture,
+  clockInOutsideShift,
+  clockInTimeMissing,
   type CorrectionBody,
+  endTimeTooLate,
   faultyField,
   findEndTimeFault,
   formatDay,
@@ -32,8 +36,7 @@ export async function correctTimes(
   const { clockInAt, endAt, reason } = correction;
   const spot = await lockHeldSpot(tx, spotId);
   const at = clockInAt ?? spot.clockedInAt;
-  if (!at || (!clockInAt && !endAt))
-    throw new Refused(faultyField('clockInAt', 'Give a clock-in time'));
+  if (!at || (!clockInAt && !endAt)) throw new Refused(clockInTimeMissing());
   checkTimes(tx, spot, at, endAt ?? spot.endedAt);
 
   await lapseTradesOn(tx, [spot], `${spot.assigneeName} clocked in`);
@@ -54,19 +57,16 @@ export async function correctTimes(
 }
 
 function checkTimes(tx: Tx, spot: SpotRow, clockedInAt: Instant, endAt: Instant | null): void {
-  if (clockedInAt > tx.now)
-    throw new Refused(faultyField('clockInAt', 'That time has not come yet'));
+  if (clockedInAt > tx.now) throw new Refused(clockInInTheFuture());
   if (clockedInAt < addTime(spot.start, -EARLIEST_ARRIVAL) || clockedInAt >= spot.end) {
-    throw new Refused(
-      faultyField('clockInAt', 'Give a time in the shift, or in the 12 hours before it'),
-    );
+    throw new Refused(clockInOutsideShift());
   }
   if (!endAt) return;
 
   const fault = findEndTimeFault(endAt, { ...spot, clockedInAt }, tx.now);
   if (fault) throw new Refused(faultyField('endAt', fault));
   if (endAt > reportDeadline(spot)) {
-    throw new Refused(faultyField('endAt', 'Give a time within 24 hours of the shift’s end'));
+    throw new Refused(endTimeTooLate());
   }
 }
 

@@ -1,5 +1,5 @@
-import { countOf, faultyField, notFound, type Station } from '@rigseat/domain';
-import { stillInUse } from '@rigseat/domain/admin';
+import { countOf, notFound, type Station } from '@rigseat/domain';
+import { nameTaken, stationNameUsedBefore, stillInUse } from '@rigseat/domain/admin';
 
 import { refuseDuplicate } from '../../db/refuseDuplicate';
 import type { Tx } from '../../db/transaction';
@@ -12,7 +12,7 @@ export async function addStation(tx: Tx, caller: Caller, name: string): Promise<
   const existing = await listStations(tx);
   const station = await findOrAddStation(tx, name);
   if (existing.some(({ id }) => id === station.id)) {
-    throw new Refused(faultyField('name', 'Another station has this name'));
+    throw new Refused(nameTaken('station'));
   }
 
   await recordHistory(tx, { actorId: caller.memberId, summary: `Added the station ${name}` });
@@ -28,11 +28,7 @@ export async function renameStation(
   const station = await getStation(tx, id);
   if (station.name === name) return station;
 
-  const taken = faultyField(
-    'name',
-    'Another station has this name, or had it before it was removed',
-  );
-  await refuseDuplicate(updateStation(tx, id, { name }), taken);
+  await refuseDuplicate(updateStation(tx, id, { name }), stationNameUsedBefore());
   await recordHistory(tx, {
     actorId: caller.memberId,
     summary: `Renamed the station ${station.name} to ${name}`,

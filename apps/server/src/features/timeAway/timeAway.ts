@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import {
-  faultyField,
+  dayHasPassed,
   localDate,
   notFound,
   type TimeAway,
@@ -28,7 +28,7 @@ export async function addTimeAway(tx: Tx, caller: Caller, body: TimeAwayBody): P
   if (repeated) return repeated;
 
   if (body.kind === 'dates' && body.lastDay < localDate(tx.now, tx.department.timezone)) {
-    throw new Refused(faultyField('lastDay', 'That day has already passed'));
+    throw new Refused(dayHasPassed());
   }
   if (timeAway.length >= MOST_ENTRIES) {
     throw new Refused(tooLarge('Your time away', `${MOST_ENTRIES} entries`));

@@ -1,7 +1,7 @@
 import {
   alreadyInTrade,
-  faultyField,
   findPartRefusal,
+  notTheirSpot,
   notYourSpot,
   type OfferBody,
   ownOffer,
@@ -75,7 +75,7 @@ function takerOf(caller: Caller, offer: OfferBody, returnSpot: SpotRow | null): 
   const takerId = offer.toMemberId ?? returnSpot?.assigneeId ?? null;
   if (takerId === caller.memberId) throw new Refused(ownOffer());
   if (returnSpot && (takerId === null || returnSpot.assigneeId !== takerId)) {
-    throw new Refused(faultyField('returnSpotId', 'Choose a spot that the other member holds'));
+    throw new Refused(notTheirSpot());
   }
   return takerId;
 }
