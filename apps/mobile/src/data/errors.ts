@@ -1,4 +1,4 @@
-import type { Refusal } from '@rigseat/domain';
+import { type Refusal, UNREACHABLE } from '@rigseat/domain';
 
 /** The server answered with a reason. Its message is fit to show. */
 export class Refused extends Error {
@@ -20,7 +20,7 @@ export class Unreachable extends Error {
   override readonly name = 'Unreachable';
 
   constructor() {
-    super("Can't reach Rigseat. Check your connection and try again.");
+    super(UNREACHABLE.message);
   }
 }
 

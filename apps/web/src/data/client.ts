@@ -1,6 +1,6 @@
 import axios, { type AxiosError, type AxiosInstance } from 'axios';
 
-import { type Refusal, refusalSchema } from '@rigseat/domain';
+import { type Refusal, refusalSchema, UNREACHABLE } from '@rigseat/domain';
 import { WEBSITE_HEADER } from '@rigseat/domain/admin';
 
 export type Api = AxiosInstance;
@@ -11,11 +11,6 @@ export class CallFailed extends Error {
     super(refusal.message);
   }
 }
-
-const UNREACHABLE: Refusal = {
-  code: 'unreachable',
-  message: "Can't reach Rigseat. Check your connection and try again.",
-};
 
 export function refusalCodeOf(error: unknown): string | undefined {
   return error instanceof CallFailed ? error.refusal.code : undefined;

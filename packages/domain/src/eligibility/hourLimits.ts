@@ -1,7 +1,7 @@
 import type { Reason } from '../refusals/codes';
 import { tooLittleRest, tooManyHours } from '../refusals/eligibility';
-import { type Hours, lengthInHours, overlaps, spanOf } from '../time/hours';
-import { addTime, DAY, HOUR, timeBetween } from '../time/instant';
+import { type Hours, lengthInHours, overlaps, soonestFirst, spanOf } from '../time/hours';
+import { addTime, DAY, HOUR } from '../time/instant';
 import type { Question, StaffingRules } from './question';
 
 /** The hours whose held spots can bear on a question about `hours`. */
@@ -16,7 +16,7 @@ export function hoursThatMatter(hours: Hours, rules: StaffingRules): Hours {
 function stretchesOf({ candidate, spot }: Question): Hours[] {
   const duties = [...candidate.heldSpots, spot]
     .filter(({ isHomeShift }) => !isHomeShift)
-    .sort((a, b) => timeBetween(b.start, a.start));
+    .sort(soonestFirst);
 
   const stretches: Hours[] = [];
   for (const duty of duties) {

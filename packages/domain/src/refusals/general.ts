@@ -1,4 +1,11 @@
+import type { Refusal } from '../api/refusal';
 import type { Reason } from './codes';
+
+/** What the phone and the website say when the server gives no answer. */
+export const UNREACHABLE: Refusal = {
+  code: 'unreachable',
+  message: "Can't reach Rigseat. Check your connection and try again.",
+};
 
 export function malformedRequest(): Reason {
   return { code: 'malformed_request', message: 'The request could not be read. Send valid JSON.' };

@@ -1,8 +1,8 @@
 import { DateTime } from 'luxon';
 
+import { remember } from '../remember';
 import type { Hours } from './hours';
 import { type Instant, MINUTE } from './instant';
-import { remember } from './remember';
 import { localDate, toWallClock } from './zone';
 
 const dateStyles = {

@@ -19,3 +19,8 @@ export function spanOf(a: Hours, b: Hours): Hours {
 export function contains(outer: Hours, inner: Hours): boolean {
   return outer.start <= inner.start && inner.end <= outer.end;
 }
+
+/** For `sort`. */
+export function soonestFirst(a: Hours, b: Hours): number {
+  return timeBetween(b.start, a.start);
+}

@@ -1,9 +1,9 @@
 import { DateTime } from 'luxon';
 
+import { remember } from '../remember';
 import { addDays, addMonths } from './calendar';
 import type { Hours } from './hours';
 import { type Instant, toInstant } from './instant';
-import { remember } from './remember';
 
 /** What a calendar (`YYYY-MM-DD`) and a clock (`HH:mm`) on the station's wall show. */
 export type WallClock = Readonly<{ date: string; time: string }>;

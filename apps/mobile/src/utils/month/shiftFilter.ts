@@ -1,4 +1,4 @@
-import { type Shift, type SpotSummary, timeBetween } from '@rigseat/domain';
+import { type Shift, soonestFirst, type SpotSummary } from '@rigseat/domain';
 
 export type ShiftFilter = { station: string | null; onlyTakeable: boolean };
 
@@ -28,5 +28,5 @@ export function shiftsOn(date: string, shifts: Shift[], stations: string[]): Shi
   const placeOf = (shift: Shift) => stations.indexOf(shift.station);
   return shifts
     .filter((shift) => shift.date === date)
-    .sort((a, b) => timeBetween(b.start, a.start) || placeOf(a) - placeOf(b));
+    .sort((a, b) => soonestFirst(a, b) || placeOf(a) - placeOf(b));
 }

@@ -1,4 +1,4 @@
-import { addTime, DAY, type Gap, spanOf, timeBetween, vacated } from '@rigseat/domain';
+import { addTime, DAY, type Gap, soonestFirst, spanOf, vacated } from '@rigseat/domain';
 
 import type { Tx } from '../../db/transaction';
 import { canBeAsked, loadCandidates } from '../eligibility/candidates';
@@ -12,7 +12,7 @@ const ASKED_FIRST = 20;
 export async function listGaps(tx: Tx): Promise<Gap[]> {
   const spots = (await listGapSpotsDuring(tx, { start: tx.now, end: addTime(tx.now, LOOK_AHEAD) }))
     .filter((spot) => tx.now < spot.end)
-    .sort((a, b) => timeBetween(b.start, a.start));
+    .sort(soonestFirst);
 
   // A few members settle nearly every gap, so the whole roster is read only for those left over.
   const leftOver = await keepUncovered(tx, spots, await listBestQualifiedIds(tx, ASKED_FIRST));

@@ -1,4 +1,4 @@
-import { findRefusal, leaving, type Reader, spanOf, timeBetween, vacated } from '@rigseat/domain';
+import { findRefusal, leaving, type Reader, soonestFirst, spanOf, vacated } from '@rigseat/domain';
 
 import type { Tx } from '../../db/transaction';
 import { loadCandidates, type RosterCandidate } from '../eligibility/candidates';
@@ -53,7 +53,7 @@ function newFlagsAmong(tx: Tx, changes: FlagChange[]): NewFlag[] {
       if (!flag || spot.flag) return [];
       return { spot, assignee, flag, ownWords: findFlag(tx, assignee, spot, 'self') ?? flag };
     })
-    .sort((a, b) => timeBetween(b.spot.start, a.spot.start));
+    .sort((a, b) => soonestFirst(a.spot, b.spot));
 }
 
 // An officer may have let them past an hour limit, so those raise no flag.

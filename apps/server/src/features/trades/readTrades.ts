@@ -4,8 +4,8 @@ import {
   isOfficer,
   notFound,
   type Reason,
+  soonestFirst,
   stateAt,
-  timeBetween,
   type Trade,
 } from '@rigseat/domain';
 
@@ -38,7 +38,7 @@ async function presentTrades(tx: Tx, caller: Caller, trades: TradeRow[]): Promis
   }
 
   return trades
-    .toSorted((a, b) => timeBetween(b.spot.start, a.spot.start))
+    .toSorted((a, b) => soonestFirst(a.spot, b.spot))
     .map((trade) => ({
       ...trade,
       state: stateAt(trade, tx.now),

@@ -1,6 +1,6 @@
 const MOST_ANSWERS = 20_000;
 
-/** Zone and locale work is slow, above all on Hermes, and a schedule asks the same few questions. */
+/** For slow work that is asked the same few questions, such as zones and locales on Hermes. */
 export function remember<Args extends string[], Answer>(
   work: (...args: Args) => Answer,
 ): (...args: Args) => Answer {
