@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { build, preview } from 'vite';
 
 import { PASSWORD } from './support/department';
-import { freePort } from './support/production';
+import { freePort } from './support/freePort';
 import { press } from './support/steps';
 import { test as base } from './support/test';
 

@@ -1,7 +1,1 @@
-import { execSync } from 'node:child_process';
-
-export const ROOT = new URL('../..', import.meta.url);
-
-export default function build() {
-  execSync('npm run build', { cwd: ROOT, stdio: ['ignore', 'ignore', 'inherit'] });
-}
+export { buildProduction as default } from '../../apps/server/test/productionBuild';

@@ -7,7 +7,7 @@ import { foundDepartment } from '../../apps/server/src/features/departments/foun
 import { createLogger } from '../../apps/server/src/logger';
 import { createSmtpMailer } from '../../apps/server/src/mail/smtpMailer';
 import { readSettings } from '../../apps/server/src/settings';
-import { ROOT } from './build';
+import { ROOT } from '../../apps/server/test/serverProcess';
 
 export const ZONE = 'America/Chicago';
 const ADMIN_NAME = 'Dana Whitfield';

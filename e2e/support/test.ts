@@ -1,13 +1,13 @@
 import { test as base, expect } from '@playwright/test';
 
 import { aDepartment } from './department';
-import { withProduction } from './production';
+import { withRigseat } from './withRigseat';
 
 // Chromium logs every refusal, though a wrong password or a broken rule is a page at work.
 const REFUSAL = /^Failed to load resource: .* (401|409|422) /;
 
 export const test = base.extend({
-  rigseat: [({ browserName: _ }, provide) => withProduction(provide), { scope: 'worker' }],
+  rigseat: [({ browserName: _ }, provide) => withRigseat(provide), { scope: 'worker' }],
   baseURL: ({ rigseat }, provide) => provide(`${rigseat.url}/web/`),
   department: async ({ rigseat }, provide) => provide(await aDepartment(rigseat)),
 

@@ -2,7 +2,8 @@ import { parseArgs } from 'node:util';
 
 import { groupBy } from '@rigseat/domain';
 
-import { buildProduction, type Production, withProduction } from '../bench/rig/production';
+import { type Production, withProduction } from '../bench/rig/production';
+import { buildProduction } from '../test/productionBuild';
 import { recordSeatEvents } from './checks/alertQueries';
 import { checkAlerts, waitForDeliveries } from './checks/alerts';
 import { checkAnswers } from './checks/answers';

@@ -1,24 +1,14 @@
-import { expect } from '@playwright/test';
-import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { createServer } from 'node:net';
 
 import { copyDatabase, databaseUrl, dropDatabase } from '../../apps/server/dev/databases';
 import { listenForMail } from '../../apps/server/test/listenForMail';
-import { ROOT } from './build';
+import { START_ARGS } from '../../apps/server/test/productionBuild';
+import { spawnServer } from '../../apps/server/test/serverProcess';
+import { freePort } from './freePort';
 import { inboxOf } from './inbox';
 
-export async function freePort() {
-  const probe = createServer().listen(0);
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
-}
-
 /** Runs the production build on an empty database and a real mail server, while `work` lasts. */
-export async function withProduction(work) {
+export async function withRigseat(work) {
   const database = `rigseat_e2e_${process.pid}`;
   await copyDatabase(database, 'template0');
   const smtp = await listenForMail();
@@ -31,21 +21,17 @@ export async function withProduction(work) {
     MAIL_FROM: 'rigseat@example.org',
     SESSION_SECRET: randomUUID(),
     PUBLIC_URL: url,
+    HOST: '127.0.0.1',
     PORT: String(port),
   };
 
-  const server = spawn(process.execPath, ['apps/server/dist/main.js'], {
-    cwd: ROOT,
-    env,
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
-  const exited = once(server, 'exit');
+  const server = spawnServer(START_ARGS, env);
   try {
-    await expect(() => fetch(`${url}/health`)).toPass({ timeout: 30_000, intervals: [100] });
+    await server.listening();
     await work({ url, env, inbox: inboxOf(smtp.mails) });
   } finally {
-    server.kill();
-    await exited;
+    server.child.kill();
+    if ((await server.exitCode) !== 0) console.error(server.output());
     await Promise.all([smtp.close(), dropDatabase(database)]);
   }
 }
