@@ -31,6 +31,17 @@ const readsTheClock = [
   "CallExpression[callee.object.name=/^Date(Time)?$/][callee.property.name='now']",
 ].map((selector) => ({ selector, message: 'The time is a parameter.' }));
 
+const knowsExpress = {
+  selector: "ImportDeclaration[source.value='express']",
+  message: 'In a feature, only routes.ts knows Express.',
+};
+const holdsSql = [
+  "ImportDeclaration[source.value='kysely']",
+  'CallExpression[callee.property.name=/^(selectFrom|insertInto|updateTable|deleteFrom|query)$/]',
+].map((selector) => ({ selector, message: 'In a feature, only query files hold SQL.' }));
+
+const features = 'apps/server/src/features';
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/coverage', 'apps/mobile/android', 'apps/mobile/ios']),
   js.configs.recommended,
@@ -92,6 +103,19 @@ export default defineConfig(
       'no-restricted-imports': ['error', { patterns: [notShipped, anotherApp, outsideDomain] }],
       'no-restricted-syntax': ['error', ...asksWhereItRuns, ...readsTheClock],
     },
+  },
+  {
+    files: [`${features}/**/*.ts`],
+    ignores: tests,
+    rules: { 'no-restricted-syntax': ['error', ...asksWhereItRuns, ...holdsSql, knowsExpress] },
+  },
+  {
+    files: [`${features}/*/routes.ts`],
+    rules: { 'no-restricted-syntax': ['error', ...asksWhereItRuns, ...holdsSql] },
+  },
+  {
+    files: [`${features}/*/{queries,*Queries}.ts`],
+    rules: { 'no-restricted-syntax': ['error', ...asksWhereItRuns, knowsExpress] },
   },
   {
     files: ['apps/server/src/{main,createDepartment}.ts'],
