@@ -20,7 +20,9 @@ import { LOGINS, PASSWORD } from './sample/logins';
 const {
   PORT = '4000',
   DEV_DATABASE = 'rigseat_dev',
-  PUBLIC_URL = 'http://localhost:5173',
+  PREVIEW_PORT = '5174',
+  WEB_PORT = '5173',
+  PUBLIC_URL = `http://localhost:${WEB_PORT}`,
 } = process.env;
 
 await prepareDatabase(DEV_DATABASE);
@@ -46,7 +48,7 @@ await startServer(services, { app, io, port: Number(PORT), runsJobs: true });
 
 console.log(`
 Server          http://localhost:${PORT}
-Phone preview   http://localhost:5174
+Phone preview   http://localhost:${PREVIEW_PORT}
 Website         ${PUBLIC_URL}/web/
 Metro           http://localhost:8081
 
