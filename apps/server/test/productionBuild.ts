@@ -10,5 +10,7 @@ const { scripts } = JSON.parse(readFileSync(path.join(ROOT, 'package.json'), 'ut
 export const START_ARGS: string[] = scripts.start.replace('exec node ', '').split(' ');
 
 export function buildProduction(): void {
-  execSync('npm run build', { cwd: ROOT, stdio: 'pipe', encoding: 'utf8' });
+  // Under Vitest's NODE_ENV, Vite would bundle React's development build.
+  const env = { ...process.env, NODE_ENV: 'production' };
+  execSync('npm run build', { cwd: ROOT, env, stdio: 'pipe', encoding: 'utf8' });
 }

@@ -1,18 +1,21 @@
 import supertest from 'supertest';
-import { expect, onTestFinished, test } from 'vitest';
+import { beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { logIn } from '../../test/accounts';
 import { startDatabaseRelay } from '../../test/databaseRelay';
 import { aDepartment, world } from '../../test/harness';
 import { aPhoneOf, PATIENTLY } from '../../test/phone';
+import { buildProduction, START_ARGS } from '../../test/productionBuild';
 import { spawnServer } from '../../test/serverProcess';
 import { anSmtpListener } from '../../test/smtpListener';
 
 const itsConnections =
   "pg_stat_activity where datname = current_database() and application_name = 'main'";
 
+beforeAll(buildProduction);
+
 function spawnMain(settings = {}) {
-  const main = spawnServer(['--import', 'tsx', 'apps/server/src/main.ts'], {
+  const main = spawnServer(START_ARGS, {
     DATABASE_URL: world.databaseUrl,
     SMTP_URL: 'smtp://127.0.0.1',
     MAIL_FROM: 'shifts@example.org',
