@@ -18,6 +18,7 @@ export function mountRoutes(app: Express, services: Services, routes: Route[]): 
 
       const answer = await route.run({ services, request, response });
       if (route.send) route.send(response, answer);
+      else if (Buffer.isBuffer(answer)) response.type('json').send(answer);
       else if (route.answer) response.json(answer);
       else response.sendStatus(204);
     });

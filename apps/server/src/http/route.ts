@@ -63,10 +63,13 @@ export function accountRoute<Params, Query, Body, Answer = void>(
 export function departmentRoute<Params, Query, Body, Answer = void>(
   route: Declaration<Params, Query, Body, Answer> & {
     access: Role;
-    handle(call: Input<Params, Query, Body> & { tx: Tx; caller: Caller }): Promise<NoInfer<Answer>>;
+    /** A Buffer is the answer, already written as JSON. */
+    handle(
+      call: Input<Params, Query, Body> & { tx: Tx; caller: Caller },
+    ): Promise<NoInfer<Answer> | Buffer>;
   },
 ): Route {
-  async function run({ services, request }: Call): Promise<Answer> {
+  async function run({ services, request }: Call): Promise<Answer | Buffer> {
     const session = await authenticate(services, readToken(request));
     const caller = callerIn(session, request.get('x-department-id'));
     if (route.access === 'admin' && caller.role !== 'admin') throw new Refused(wrongRole('admin'));

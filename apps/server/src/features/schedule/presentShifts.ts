@@ -2,37 +2,43 @@ import { localDate, type Shift } from '@rigseat/domain';
 
 import type { Tx } from '../../db/transaction';
 import type { Caller } from '../sessions/authenticate';
+import type { SpotRow } from '../spots/queries';
 import { loadParties, partyOf } from '../trades/parties';
-import { presentSpot } from './presentSpot';
+import { spotFacts, spotView, type Viewer } from './presentSpot';
 import type { ScheduleRows } from './scheduleRows';
 
 /** The shifts as this caller sees them now, with the reason for each spot that they may not take. */
-export async function presentShifts(
-  tx: Tx,
-  caller: Caller,
-  { shifts, trades }: ScheduleRows,
-): Promise<Shift[]> {
-  if (shifts.length === 0) return [];
+export async function presentShifts(tx: Tx, caller: Caller, rows: ScheduleRows): Promise<Shift[]> {
+  if (rows.shifts.length === 0) return [];
 
-  const hours = shifts.map(([spot]) => ({ start: spot.shiftStart, end: spot.shiftEnd }));
-  const offersToCaller = [...trades.values()].filter(
+  const viewer = await loadViewer(tx, caller, rows);
+  return rows.shifts.map((spots) => ({
+    ...shiftFacts(tx, spots[0]),
+    spots: spots.map((spot) => ({
+      ...spotFacts(spot),
+      ...spotView(tx, viewer, spot, rows.trades.get(spot.id)),
+    })),
+  }));
+}
+
+export async function loadViewer(tx: Tx, caller: Caller, rows: ScheduleRows): Promise<Viewer> {
+  const hours = rows.shifts.map(([spot]) => ({ start: spot.shiftStart, end: spot.shiftEnd }));
+  const offersToCaller = [...rows.trades.values()].filter(
     (trade) => trade.toMemberId === caller.memberId,
   );
   const parties = await loadParties(tx, caller, offersToCaller, hours);
-  const viewer = { caller, candidate: partyOf(parties, caller.memberId), parties };
+  return { caller, candidate: partyOf(parties, caller.memberId), parties };
+}
 
-  return shifts.map((spots) => {
-    const [first] = spots;
-    return {
-      id: first.shiftId,
-      departmentId: tx.department.id,
-      name: first.shiftName,
-      station: first.station,
-      date: localDate(first.shiftStart, tx.department.timezone),
-      start: first.shiftStart,
-      end: first.shiftEnd,
-      isHomeShift: first.isHomeShift,
-      spots: spots.map((spot) => presentSpot(tx, viewer, spot, trades.get(spot.id))),
-    };
-  });
+export function shiftFacts(tx: Tx, anySpot: SpotRow): Omit<Shift, 'spots'> {
+  return {
+    id: anySpot.shiftId,
+    departmentId: tx.department.id,
+    name: anySpot.shiftName,
+    station: anySpot.station,
+    date: localDate(anySpot.shiftStart, tx.department.timezone),
+    start: anySpot.shiftStart,
+    end: anySpot.shiftEnd,
+    isHomeShift: anySpot.isHomeShift,
+  };
 }

@@ -19,13 +19,14 @@ import { findPickUpRefusal } from '../trades/refusals';
 
 export type Viewer = { caller: Caller; candidate: Candidate; parties: Parties };
 
-export function presentSpot(
-  tx: Tx,
-  viewer: Viewer,
-  row: SpotRow,
-  trade: TradeRow | undefined,
-): Spot {
-  const spot: Spot = {
+export type SpotView = Pick<
+  Spot,
+  'refusal' | 'offer' | 'clockedInAt' | 'endedAt' | 'hasReport' | 'releaseUntil'
+>;
+
+/** The half of a spot that is the same for everyone. */
+export function spotFacts(row: SpotRow): Omit<Spot, keyof SpotView> {
+  return {
     id: row.id,
     seatId: row.seatId,
     shiftId: row.shiftId,
@@ -36,22 +37,34 @@ export function presentSpot(
     required: row.required,
     assigneeId: row.assigneeId,
     assigneeName: row.assigneeName,
-    refusal: refusalFor(tx, viewer.candidate, hoursToTake(row, viewer.candidate, tx.now), 'self'),
+    flag: row.flag ?? undefined,
   };
-  const isOwn = row.assigneeId === viewer.caller.memberId;
+}
 
-  if (trade) spot.offer = presentOffer(tx, viewer, trade);
-  if (row.flag) spot.flag = row.flag;
-  if (row.clockedInAt && (isOwn || isOfficer(viewer.caller.role))) {
-    spot.clockedInAt = row.clockedInAt;
-    spot.endedAt = row.endedAt ?? undefined;
-    spot.hasReport = row.hasReport;
+/** The half that depends on who looks, and when. */
+export function spotView(
+  tx: Tx,
+  viewer: Viewer,
+  row: SpotRow,
+  trade: TradeRow | undefined,
+): SpotView {
+  const { caller, candidate } = viewer;
+  const isOwn = row.assigneeId === caller.memberId;
+  const view: SpotView = {
+    refusal: refusalFor(tx, candidate, hoursToTake(row, candidate, tx.now), 'self'),
+  };
+
+  if (trade) view.offer = presentOffer(tx, viewer, trade);
+  if (row.clockedInAt && (isOwn || isOfficer(caller.role))) {
+    view.clockedInAt = row.clockedInAt;
+    view.endedAt = row.endedAt ?? undefined;
+    view.hasReport = row.hasReport;
   }
   if (isOwn) {
     const deadline = releaseDeadline(row, tx.department.withdrawCutoffHours);
-    if (deadline && tx.now < deadline) spot.releaseUntil = deadline;
+    if (deadline && tx.now < deadline) view.releaseUntil = deadline;
   }
-  return spot;
+  return view;
 }
 
 function presentOffer(tx: Tx, { caller, parties }: Viewer, trade: TradeRow): SpotOffer | undefined {

@@ -9,7 +9,7 @@ import {
 } from '@rigseat/domain';
 
 import { departmentRoute, type Route } from '../../http/route';
-import { presentShifts } from './presentShifts';
+import { encodeMonth } from './encodeMonth';
 import { readShiftDetail } from './readShift';
 import { rowsOfMonth } from './rowsOfMonth';
 
@@ -24,7 +24,7 @@ export const scheduleRoutes: Route[] = [
     answer: monthScheduleSchema,
     async handle({ tx, caller, params, query }) {
       const rows = await rowsOfMonth(tx, params.month, query.station);
-      return { shifts: await presentShifts(tx, caller, rows) };
+      return encodeMonth(tx, caller, rows);
     },
   }),
   departmentRoute({
