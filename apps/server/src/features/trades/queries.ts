@@ -14,7 +14,7 @@ import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
 import type { SpotRow } from '../spots/queries';
 
-export type TradeSpot = SpotSummary & WantedSpot & { seatId: string; required: boolean };
+type TradeSpot = SpotSummary & WantedSpot & { seatId: string; required: boolean };
 
 export type TradeRow = {
   id: string;
