@@ -43,7 +43,13 @@ const holdsSql = [
 const features = 'apps/server/src/features';
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/coverage', 'apps/mobile/android', 'apps/mobile/ios']),
+  globalIgnores([
+    '**/dist',
+    '**/coverage',
+    'test-results',
+    'apps/mobile/android',
+    'apps/mobile/ios',
+  ]),
   js.configs.recommended,
   tseslint.configs.strict,
   {
