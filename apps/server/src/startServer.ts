@@ -1,14 +1,15 @@
+import type { Express } from 'express';
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
+import { createHttpServer } from './http/createHttpServer';
 import { startWorkers } from './jobs/worker';
 import type { SocketServer } from './push/phones';
 import { servePhones } from './push/servePhones';
 import type { Services } from './services';
 
 type Options = {
-  app: RequestListener;
+  app: Express;
   io: SocketServer;
   port: number;
   host?: string;
@@ -25,7 +26,7 @@ export async function startServer(
   services: Services,
   { app, io, port, host, runsJobs }: Options,
 ): Promise<RunningServer> {
-  const http = createServer(app);
+  const http = createHttpServer(app);
   const stopping = new AbortController();
   servePhones(io.attach(http), services, stopping.signal);
   await once(http.listen({ port, host }), 'listening');
