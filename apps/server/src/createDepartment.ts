@@ -15,7 +15,8 @@ async function createDepartment(): Promise<void> {
   const settings = readSettings(process.env);
   const { db, pool } = await openDatabase(settings.databaseUrl, MIGRATIONS, createLogger('warn'));
   try {
-    const services = { ...settings, db, clock: systemClock, mailer: createSmtpMailer(settings) };
+    const mailer = createSmtpMailer(settings);
+    const services = { ...settings, db, pool, clock: systemClock, mailer };
     const { isNew } = await foundDepartment(services, founding);
     console.log(
       isNew ? `Created ${founding.name}.` : `${founding.name} already exists, and is unchanged.`,

@@ -3,8 +3,8 @@ import { hash } from '@node-rs/argon2';
 import { localDate } from '@rigseat/domain';
 
 import type { Db } from '../../src/db/connect';
-import type { Tx } from '../../src/db/transaction';
-import { enterDepartment } from '../../src/db/walls';
+import { inTransaction } from '../../src/db/pipeline';
+import { enterDepartment, type Tx } from '../../src/db/transaction';
 import { insertDepartment } from '../../src/features/departments/queries';
 import type { Caller } from '../../src/features/sessions/authenticate';
 import type { Services } from '../../src/services';
@@ -28,19 +28,22 @@ const CEDAR_HOLLOW = {
 };
 
 /** Loads the sample around today's date, all or nothing, unless the database has a department already. */
-export async function loadSample({ db, clock }: Pick<Services, 'db' | 'clock'>): Promise<void> {
+export async function loadSample({
+  db,
+  pool,
+  clock,
+}: Pick<Services, 'db' | 'pool' | 'clock'>): Promise<void> {
   if (await db.selectFrom('departments').select('id').executeTakeFirst()) return;
   const passwordHash = await hash(PASSWORD);
   const today = localDate(clock.now(), CEDAR_HOLLOW.timezone);
 
-  await db.transaction().execute(async (transaction) => {
-    const departmentId = await insertDepartment(transaction, CEDAR_HOLLOW);
-    await addRoster(transaction, departmentId, passwordHash, today);
-    await addEmptyDepartment(transaction, passwordHash);
-    await insertAccount(transaction, LOGINS.uninvited.email, passwordHash);
+  await inTransaction(pool, async (transaction) => {
+    const departmentId = await insertDepartment(transaction.db, CEDAR_HOLLOW);
+    await addRoster(transaction.db, departmentId, passwordHash, today);
+    await addEmptyDepartment(transaction.db, passwordHash);
+    await insertAccount(transaction.db, LOGINS.uninvited.email, passwordHash);
 
-    const entered = await enterDepartment(transaction, departmentId);
-    const tx = { ...entered, db: transaction, now: clock.now() };
+    const tx = await enterDepartment(transaction, clock, { departmentId });
     await addPatterns(tx, await callerNamed(tx, 'dana'), today);
     await addSchedule(tx, today);
     await addStories(tx, (firstName) => callerNamed(tx, firstName));

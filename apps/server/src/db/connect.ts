@@ -1,24 +1,21 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
-import { remember, toInstant } from '@rigseat/domain';
-
-import { withPreparedStatements } from './preparedStatements';
+import { prepared } from './preparedStatements';
 import type { DB } from './tables';
 
 export type Db = Kysely<DB>;
 
-const { builtins } = pg.types;
-const types = new pg.TypeOverrides();
-types.setTypeParser(
-  builtins.TIMESTAMPTZ,
-  remember((text: string) => toInstant(text)),
-);
-// Left to itself, pg turns a date into local midnight, which can move an expiry by a day.
-types.setTypeParser(builtins.DATE, String);
-types.setTypeParser(builtins.INT8, Number);
-types.setTypeParser(builtins.NUMERIC, Number);
+type Connection = { query(text: string, values: unknown[]): unknown; release(): void };
+
+const plugins = [new CamelCasePlugin()];
+
+/** Kysely calls `connect` for each statement or transaction. */
+export function kyselyOver(connect: () => Promise<Connection>): Db {
+  const dialect = new PostgresDialect({ pool: { connect } as PostgresPool });
+  return new Kysely<DB>({ dialect, plugins });
+}
 
 export function connect(
   databaseUrl: string,
@@ -28,6 +25,7 @@ export function connect(
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: 20,
+    pipeline: true,
     connectionTimeoutMillis: 3000,
     // A connection's prepared statements go with it, and pg would close it after ten seconds.
     idleTimeoutMillis: 120_000,
@@ -39,9 +37,12 @@ export function connect(
   pool.on('error', warn);
   pool.on('connect', (client) => client.on('error', warn));
 
-  const db = new Kysely<DB>({
-    dialect: new PostgresDialect({ pool: withPreparedStatements(pool, types) }),
-    plugins: [new CamelCasePlugin()],
+  const db = kyselyOver(async () => {
+    const client = await pool.connect();
+    return {
+      query: (text, values) => client.query(prepared(text, values)),
+      release: client.release,
+    };
   });
   return { db, pool };
 }

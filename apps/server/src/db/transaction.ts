@@ -1,19 +1,32 @@
 import type { Department, Instant } from '@rigseat/domain';
 
+import type { Clock } from '../clock';
 import type { Services } from '../services';
-import type { Db } from './connect';
-import { enterDepartment } from './walls';
+import { inTransaction, type Transaction } from './pipeline';
+import { readDepartment } from './readDepartment';
+import { wallIn } from './walls';
 
 /** One transaction that sees one department's rows, at one time on the clock. */
-export type Tx = { db: Db; department: Department; scheduleVersion: string; now: Instant };
+export type Tx = Transaction & { department: Department; now: Instant };
+
+type Entry = { departmentId: string; accountId?: string; setUpVersion?: string };
 
 export function inDepartment<Result>(
-  { db, clock }: Pick<Services, 'db' | 'clock'>,
-  { departmentId, accountId }: { departmentId: string; accountId?: string },
+  { pool, clock }: Pick<Services, 'pool' | 'clock'>,
+  entry: Entry,
   work: (tx: Tx) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction().execute(async (transaction) => {
-    const entered = await enterDepartment(transaction, departmentId, accountId);
-    return work({ ...entered, db: transaction, now: clock.now() });
-  });
+  return inTransaction(pool, async (transaction) =>
+    work(await enterDepartment(transaction, clock, entry)),
+  );
+}
+
+export async function enterDepartment(
+  transaction: Transaction,
+  clock: Clock,
+  { departmentId, accountId, setUpVersion }: Entry,
+): Promise<Tx> {
+  wallIn(transaction, departmentId, accountId);
+  const department = await readDepartment(transaction.db, departmentId, setUpVersion);
+  return { ...transaction, department, now: clock.now() };
 }

@@ -91,8 +91,7 @@ export function setUpRoute<Params, Query, Body, Answer = void>(
   return departmentRoute({
     ...route,
     access: 'admin',
-    handle: async (call) =>
-      route.handle({ ...call, tx: await lockSetUp(call.tx, call.caller.accountId) }),
+    handle: async (call) => route.handle({ ...call, tx: await lockSetUp(call.tx) }),
   });
 }
 

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { addTime, HOUR, idParamsSchema, linkExpired } from '@rigseat/domain';
 import type { ResetPasswordBody } from '@rigseat/domain/admin';
 
+import { inTransaction } from '../../db/pipeline';
 import { enqueueJobs } from '../../jobs/queries';
 import { Refused } from '../../refused';
 import type { Services } from '../../services';
@@ -35,7 +36,7 @@ export async function requestReset(
   const id = randomUUID();
   const tokenHash = fingerprint(tokenOf(services, id));
   const expiresAt = addTime(services.clock.now(), LINK_LIFE);
-  await services.db.transaction().execute(async (db) => {
+  await inTransaction(services.pool, async ({ db }) => {
     await insertReset(db, { id, email, tokenHash, expiresAt });
     await enqueueJobs(db, 'mailReset', [{ id }]);
   });
@@ -70,7 +71,7 @@ export async function resetPassword(
   const { accountId, email } = await getReset(services, token);
   const passwordHash = await hash(password);
 
-  await services.db.transaction().execute(async (db) => {
+  await inTransaction(services.pool, async ({ db }) => {
     await updatePassword(db, accountId, passwordHash);
     // The account is locked now, so of two uses at once the second finds the link gone.
     await getReset({ ...services, db }, token);

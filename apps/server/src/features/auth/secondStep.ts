@@ -8,6 +8,7 @@ import {
   timeBetween,
 } from '@rigseat/domain';
 
+import { inTransaction } from '../../db/pipeline';
 import { Refused } from '../../refused';
 import type { Services } from '../../services';
 import { startSession } from '../sessions/startSession';
@@ -28,9 +29,9 @@ export async function verifyCode(services: Services, body: CodeBody): Promise<Si
   const wrongCodes: Counter = { rule: 'wrongCodes', subject: accountId };
   await refuseIfSpent(services.pool, [wrongCodes]);
 
-  const outcome = await services.db
-    .transaction()
-    .execute((db) => tryCode({ ...services, db }, body));
+  const outcome = await inTransaction(services.pool, ({ db }) =>
+    tryCode({ ...services, db }, body),
+  );
   if ('refusal' in outcome) {
     await countOrRefuse(services.pool, [wrongCodes]);
     throw new Refused(outcome.refusal);

@@ -10,6 +10,7 @@ import {
 } from '@rigseat/domain';
 
 import type { Db } from '../../db/connect';
+import { inTransaction } from '../../db/pipeline';
 import { Refused } from '../../refused';
 import type { Services } from '../../services';
 import { listMemberships } from '../sessions/queries';
@@ -56,7 +57,7 @@ function whilePasswordHolds<Result>(
   account: Account,
   work: (db: Db) => Promise<Result>,
 ): Promise<Result> {
-  return services.db.transaction().execute(async (db) => {
+  return inTransaction(services.pool, async ({ db }) => {
     if (!(await holdPassword(db, account))) throw new Refused(wrongCredentials());
     return work(db);
   });

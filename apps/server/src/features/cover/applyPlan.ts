@@ -24,7 +24,7 @@ export async function applyPlan(
   { moves, reason }: ApplyPlanBody,
 ): Promise<AppliedPlan> {
   const memberIds = moves.map((move) => move.memberId);
-  await lockPeopleThenSpots(tx, memberIds, [gapId, ...moves.map((move) => move.fromSpotId)]);
+  lockPeopleThenSpots(tx, memberIds, [gapId, ...moves.map((move) => move.fromSpotId)]);
   const gap = await getSpot(tx, gapId);
   if (gap.assigneeId !== null) throw new Refused(scheduleChanged());
 

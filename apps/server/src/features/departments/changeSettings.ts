@@ -34,7 +34,7 @@ export async function changeSettings(
   if (!description) return before;
 
   await updateDepartment(tx, changes);
-  await recordHistory(tx, {
+  recordHistory(tx, {
     actorId: caller.memberId,
     summary: `Changed the department: ${description}`,
   });

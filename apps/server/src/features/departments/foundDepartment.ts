@@ -1,8 +1,10 @@
 import { alreadyJoined } from '@rigseat/domain/admin';
 
 import type { Db } from '../../db/connect';
-import { enterDepartment } from '../../db/walls';
+import { inTransaction } from '../../db/pipeline';
+import { enterDepartment } from '../../db/transaction';
 import { Refused } from '../../refused';
+import type { Services } from '../../services';
 import { type InvitationServices, mailInvitation } from '../invitations/mailInvitation';
 import { replaceInvitations, startInvitations } from '../invitations/queries';
 import { insertMember } from '../members/queries';
@@ -14,14 +16,15 @@ import type { Founding } from './readFounding';
  * Run again before that admin has joined, it only replaces their link.
  */
 export function foundDepartment(
-  services: InvitationServices,
+  services: InvitationServices & Pick<Services, 'pool'>,
   founding: Founding,
 ): Promise<{ isNew: boolean }> {
-  return services.db.transaction().execute(async (db) => {
+  return inTransaction(services.pool, async (transaction) => {
+    const { db } = transaction;
     const known = await findAdminOf(db, founding.name, founding.adminEmail);
     const { departmentId, memberId } = known ?? (await insertWithAdmin(db, founding));
 
-    const tx = { ...(await enterDepartment(db, departmentId)), db, now: services.clock.now() };
+    const tx = await enterDepartment(transaction, services.clock, { departmentId });
     await replaceInvitations(tx, [memberId]);
     const [invitation] = await startInvitations(tx);
     if (!invitation) throw new Refused(alreadyJoined(founding.adminEmail));

@@ -4,8 +4,8 @@ import type { Department } from '@rigseat/domain';
 import type { Checklist, DepartmentChanges } from '@rigseat/domain/admin';
 
 import type { Db } from '../../db/connect';
+import { readDepartment } from '../../db/readDepartment';
 import type { Tx } from '../../db/transaction';
-import { enterDepartment } from '../../db/walls';
 
 const FIRST_QUALIFICATIONS = [
   { key: 'firefighter', name: 'Firefighter' },
@@ -35,9 +35,9 @@ export async function insertDepartment(db: Db, department: NewDepartment): Promi
  * Changes to the set-up and the roster go one at a time, and take this lock before any other.
  * Returns the transaction with the department as the change before left it.
  */
-export async function lockSetUp(tx: Tx, accountId?: string): Promise<Tx> {
-  await tx.db.selectFrom('departments').select('id').forNoKeyUpdate().execute();
-  return { ...tx, ...(await enterDepartment(tx.db, tx.department.id, accountId)) };
+export async function lockSetUp(tx: Tx): Promise<Tx> {
+  tx.send(tx.db.selectFrom('departments').select('id').forNoKeyUpdate());
+  return { ...tx, department: await readDepartment(tx.db, tx.department.id) };
 }
 
 export async function updateDepartment(tx: Tx, changes: DepartmentChanges): Promise<void> {

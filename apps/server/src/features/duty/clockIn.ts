@@ -15,7 +15,7 @@ import { lapseTradesOn } from '../trades/lapseTrades';
 import { findClockIn, insertClockIn } from './queries';
 
 export async function clockIn(tx: Tx, caller: Caller, spotId: string): Promise<ClockIn> {
-  await lockPeopleThenSpots(tx, [caller.memberId], [spotId]);
+  lockPeopleThenSpots(tx, [caller.memberId], [spotId]);
   const holder = { spotId, memberId: caller.memberId };
   const earlier = await findClockIn(tx, holder);
   if (earlier) return earlier;

@@ -28,7 +28,7 @@ export async function fileReport(
   spotId: string,
   report: ReportBody,
 ): Promise<ShiftReport> {
-  await lockPeopleThenSpots(tx, [caller.memberId], [spotId]);
+  lockPeopleThenSpots(tx, [caller.memberId], [spotId]);
   const holder = { spotId, memberId: caller.memberId };
   const earlier = await findReport(tx, holder);
   if (earlier && isSameReport(earlier, report)) return earlier;

@@ -4,6 +4,6 @@ import { reviewAssignments } from './reviewAssignments';
 
 /** `reviewAssignments`, for a caller that has not locked these members. */
 export async function lockAndReview(tx: Tx, memberIds: string[]): Promise<void> {
-  await lockPeopleThenSpots(tx, memberIds, []);
+  lockPeopleThenSpots(tx, memberIds, []);
   await reviewAssignments(tx, memberIds);
 }

@@ -25,7 +25,7 @@ export async function reviewAssignments(tx: Tx, memberIds: string[]): Promise<vo
 
   const flags = changes.map(({ spot, flag }) => ({ id: spot.id, flag }));
   const spotIds = flags.map(({ id }) => id);
-  await lockPeopleThenSpots(tx, [], spotIds);
+  lockPeopleThenSpots(tx, [], spotIds);
   await updateFlags(tx, flags);
   await alertNewFlags(tx, newFlagsAmong(tx, changes));
 }

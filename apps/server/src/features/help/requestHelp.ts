@@ -26,7 +26,7 @@ export async function requestHelp(
   message: string,
 ): Promise<HelpRequest> {
   const { timezone } = tx.department;
-  await lockPeopleThenSpots(tx, [], [spotId]);
+  lockPeopleThenSpots(tx, [], [spotId]);
   const spot = await getSpot(tx, spotId);
   if (spot.end <= tx.now) throw new Refused(shiftEnded());
   if (spot.assigneeId !== null) throw new Refused(spotFilled());
@@ -48,7 +48,7 @@ export async function requestHelp(
     endsAt: spot.end,
   });
   const description = describeSpot(spot, timezone);
-  await recordHistory(tx, {
+  recordHistory(tx, {
     actorId: caller.memberId,
     summary: `Requested help for ${description}`,
     reason: message,

@@ -7,7 +7,7 @@ import { getSpot, lockPeopleThenSpots } from '../spots/queries';
 import { addCant, listRequestsFor } from './queries';
 
 export async function sayCant(tx: Tx, caller: Caller, spotId: string): Promise<void> {
-  await lockPeopleThenSpots(tx, [], [spotId]);
+  lockPeopleThenSpots(tx, [], [spotId]);
   const requests = await listRequestsFor(tx, await getSpot(tx, spotId));
   const requestIds = requests
     .filter(({ recipientIds }) => recipientIds.includes(caller.memberId))

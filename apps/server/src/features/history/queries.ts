@@ -10,17 +10,13 @@ type Change = {
   reason?: string | null;
 };
 
-export async function recordHistory(tx: Tx, change: Change): Promise<void> {
+export function recordHistory(tx: Tx, change: Change): void {
   const row = { ...change, reason: change.reason || null, at: tx.now };
-  await tx.db.insertInto('history').values(row).execute();
+  tx.send(tx.db.insertInto('history').values(row));
 }
 
-export async function recordHistories(
-  tx: Tx,
-  actorId: string | null,
-  summaries: string[],
-): Promise<void> {
-  await sql`
+export function recordHistories(tx: Tx, actorId: string | null, summaries: string[]): void {
+  tx.send(sql`
     insert into history (at, actor_id, summary) select ${tx.now}, ${actorId}, unnest(${summaries}::text[])
-  `.execute(tx.db);
+  `);
 }

@@ -49,7 +49,7 @@ export async function acceptInvitation(
       alreadyJoined(email),
     );
     await voidInvitations(tx, [memberId]);
-    await recordHistory(tx, { actorId: memberId, summary: 'Accepted their invitation' });
+    recordHistory(tx, { actorId: memberId, summary: 'Accepted their invitation' });
     await lockAndReview(tx, [memberId]);
   });
 

@@ -28,14 +28,14 @@ export async function inviteOne(tx: Tx, caller: Caller, memberId: string): Promi
   if (!email) throw new Refused(noAddress(displayName));
 
   await inviteMembers(tx, [memberId]);
-  await recordHistory(tx, { actorId: caller.memberId, summary: `Invited ${displayName}` });
+  recordHistory(tx, { actorId: caller.memberId, summary: `Invited ${displayName}` });
   return readMember(tx, memberId);
 }
 
 export async function inviteMany(tx: Tx, caller: Caller, memberIds: string[]): Promise<Invited> {
   const invited = await inviteMembers(tx, memberIds);
   if (invited > 0) {
-    await recordHistory(tx, {
+    recordHistory(tx, {
       actorId: caller.memberId,
       summary: `Invited ${countOf(invited, 'member')}`,
     });

@@ -40,7 +40,7 @@ export async function setCertifications(
   memberId: string,
   { certifications }: CertificationsBody,
 ): Promise<CertificationsBody> {
-  await lockPeopleThenSpots(tx, [memberId], []);
+  lockPeopleThenSpots(tx, [memberId], []);
   const before = await readMember(tx, memberId);
   for (const [index, { qualification, expiresOn }] of certifications.entries()) {
     checkKeys(tx, `certifications.${index}.qualification`, [qualification]);
@@ -54,7 +54,7 @@ export async function setCertifications(
   await replaceTypedCertifications(tx, memberId, certifications);
   const description = describeExpiries(tx, before, await readMember(tx, memberId));
   if (description) {
-    await recordHistory(tx, {
+    recordHistory(tx, {
       actorId: caller.memberId,
       summary: `Changed ${before.displayName}: ${description}`,
     });

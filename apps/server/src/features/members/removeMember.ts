@@ -34,7 +34,7 @@ export async function removeMember(tx: Tx, caller: Caller, memberId: string): Pr
   await unwindTradesTo(tx, memberId, `${displayName} is no longer on the roster`);
   const opened = await openSpotsOf(tx, memberId);
 
-  await recordHistory(tx, {
+  recordHistory(tx, {
     actorId: caller.memberId,
     summary: `Removed ${displayName} from the roster, which opened ${countOf(opened.length, 'spot')}`,
   });
@@ -43,14 +43,10 @@ export async function removeMember(tx: Tx, caller: Caller, memberId: string): Pr
 
 // Once the member is locked, no further spot or pick-up can come to them.
 async function lockWithSpots(tx: Tx, memberId: string): Promise<void> {
-  await lockPeopleThenSpots(tx, [memberId], []);
+  lockPeopleThenSpots(tx, [memberId], []);
   const held = await listSpotsHeldBy(tx, [memberId]);
   const trades = await listLiveTradesTo(tx, memberId);
-  await lockPeopleThenSpots(
-    tx,
-    [],
-    [...held.map(({ id }) => id), ...trades.map(({ spotId }) => spotId)],
-  );
+  lockPeopleThenSpots(tx, [], [...held.map(({ id }) => id), ...trades.map(({ spotId }) => spotId)]);
 }
 
 /** An offer that was made to them is cancelled. One that they picked up is open to all again. */

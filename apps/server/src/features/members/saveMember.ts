@@ -41,7 +41,7 @@ export async function addMember(
   );
   if (invite) await inviteMembers(tx, [memberId]);
   const added = await readMember(tx, memberId);
-  await recordHistory(tx, {
+  recordHistory(tx, {
     actorId: caller.memberId,
     summary: `Added ${added.displayName} to the roster as ${added.role}`,
   });
@@ -54,7 +54,7 @@ export async function editMember(
   memberId: string,
   changes: MemberChanges,
 ): Promise<Member> {
-  await lockPeopleThenSpots(tx, [memberId], []);
+  lockPeopleThenSpots(tx, [memberId], []);
   const before = await readMember(tx, memberId);
   checkKeys(tx, 'qualifications', changes.qualifications);
 
@@ -68,7 +68,7 @@ export async function editMember(
 
   await refuseDuplicate(updateMember(tx, memberId, changes), addressTaken());
   await keepAnAdmin(tx);
-  await recordHistory(tx, {
+  recordHistory(tx, {
     actorId: caller.memberId,
     summary: `Changed ${before.displayName}: ${description}`,
   });

@@ -9,7 +9,7 @@ export async function removePattern(tx: Tx, caller: Caller, patternId: string): 
   const pattern = await getPattern(tx, patternId);
   const template = await lockTemplate(tx, pattern.templateId);
   await deletePattern(tx, patternId);
-  await recordHistory(tx, {
+  recordHistory(tx, {
     actorId: caller.memberId,
     summary: `Deleted a pattern for ${template.name} at ${pattern.station}`,
   });

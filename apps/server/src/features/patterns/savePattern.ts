@@ -36,7 +36,7 @@ export async function savePattern(
 
   const pattern = { ...body, id: patternId ?? randomUUID(), station: station.name };
   await upsertPattern(tx, pattern);
-  await recordHistory(tx, {
+  recordHistory(tx, {
     actorId: caller.memberId,
     summary: `${before ? 'Changed' : 'Added'} a pattern for ${template.name} at ${station.name}`,
   });

@@ -17,7 +17,7 @@ export async function startPublication(
 ): Promise<Publication> {
   const publicationId = await insertPublication(tx, body, await splitIntoSteps(tx, body));
   await enqueueNextStep(tx, publicationId);
-  await recordHistory(tx, {
+  recordHistory(tx, {
     actorId: caller.memberId,
     summary: `Published the schedule from ${formatDate(body.from, 'withYear')} to ${formatDate(body.to, 'withYear')}`,
   });

@@ -60,7 +60,7 @@ async function publishStep(tx: Tx, saved: SavedStep): Promise<StepResult> {
 
   const step = { ...saved, pattern, template };
   const oldSpots = await listSpotsOfShifts(tx, [...(await listShiftsToFill(tx, step)).keys()]);
-  await lockPeopleThenSpots(
+  lockPeopleThenSpots(
     tx,
     crewMemberIds(step),
     oldSpots.map(({ id }) => id),

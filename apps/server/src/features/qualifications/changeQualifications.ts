@@ -40,7 +40,7 @@ export async function addQualification(
 
   const qualification = { key: freeKeyFor(tx, name), name, covers, needsCertification };
   await refuseDuplicate(insertQualification(tx, qualification), nameTaken('qualification'));
-  await recordHistory(tx, { actorId: caller.memberId, summary: `Added the qualification ${name}` });
+  recordHistory(tx, { actorId: caller.memberId, summary: `Added the qualification ${name}` });
   return qualification;
 }
 
@@ -63,7 +63,7 @@ export async function editQualification(
   if (!description) return before;
 
   await refuseDuplicate(updateQualification(tx, key, changes), nameTaken('qualification'));
-  await recordHistory(tx, {
+  recordHistory(tx, {
     actorId: caller.memberId,
     summary: `Changed the qualification ${before.name}: ${description}`,
   });
@@ -80,7 +80,7 @@ export async function removeQualification(tx: Tx, caller: Caller, key: string): 
   if (uses.length > 0) throw new Refused(stillInUse(name, uses));
 
   await deleteQualification(tx, key);
-  await recordHistory(tx, {
+  recordHistory(tx, {
     actorId: caller.memberId,
     summary: `Deleted the qualification ${name}`,
   });

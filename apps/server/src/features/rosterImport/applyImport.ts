@@ -44,7 +44,7 @@ export async function applyImport(tx: Tx, caller: Caller, upload: Upload): Promi
   }
 
   await savePlan(tx, members);
-  await recordHistories(tx, caller.memberId, [
+  recordHistories(tx, caller.memberId, [
     ...members.flatMap(describeOutcome),
     `Imported a roster: ${describeTally(imported)}`,
   ]);
@@ -71,7 +71,7 @@ async function savePlan(tx: Tx, members: PlannedMember[]): Promise<void> {
     .map((member) => ({ id: member.memberId ?? randomUUID(), ...member }));
   const changedIds = toSave.flatMap(({ memberId }) => memberId ?? []);
 
-  await lockPeopleThenSpots(tx, changedIds, []);
+  lockPeopleThenSpots(tx, changedIds, []);
   await saveMembers(tx, toSave);
   await saveExpiries(tx, toSave);
   await reviewAssignments(tx, changedIds);

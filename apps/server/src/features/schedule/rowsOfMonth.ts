@@ -4,7 +4,7 @@ import { hoursOfMonth } from '@rigseat/domain';
 
 import type { Tx } from '../../db/transaction';
 import { listSpotsDuring } from '../spots/queries';
-import { readStationVersion } from './queries';
+import { readScheduleVersion } from './queries';
 import { type ScheduleRows, withTrades } from './scheduleRows';
 
 const MOST_SAVED_SPOTS = 60_000;
@@ -30,7 +30,7 @@ function readOnce(key: string, read: () => Promise<ScheduleRows>): Promise<Sched
 export async function rowsOfMonth(tx: Tx, month: string, station = ''): Promise<ScheduleRows> {
   const hours = hoursOfMonth(month, tx.department.timezone);
   const key = `${tx.department.id} ${hours.start} ${hours.end} ${station}`;
-  const version = station ? await readStationVersion(tx, station) : tx.scheduleVersion;
+  const version = await readScheduleVersion(tx, station);
   const saved = savedMonths.get(key);
   if (saved?.version === version) return saved.rows;
 

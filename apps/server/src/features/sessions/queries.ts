@@ -5,20 +5,25 @@ import type { Instant, Membership } from '@rigseat/domain';
 import { anyOf } from '../../db/anyOf';
 import type { Db } from '../../db/connect';
 
+/** With the version under which the department's settings are saved. */
+type MembershipRow = Membership & { setUpVersion: string };
+
 export type Session = {
   id: string;
   accountId: string;
   email: string;
   passedSecondStep: boolean;
   lastUsedAt: Instant;
-  memberships: Membership[];
+  memberships: MembershipRow[];
 };
 
 /** The departments that an account may enter. Until one is enabled, only its admins may. */
-function membershipsOf(accountId: Expression<string>): RawBuilder<Membership[]> {
+function membershipsOf(accountId: Expression<string>): RawBuilder<MembershipRow[]> {
   return sql`(
     select coalesce(json_agg(membership), '[]') from (
-      select members.id as member_id, department_id, role, display_name, departments.name as department_name
+      select
+        members.id as member_id, department_id, role, display_name,
+        departments.name as department_name, set_up_version
       from members
       join departments on departments.id = members.department_id
       where members.account_id = ${accountId} and removed_at is null and (enabled or role = 'admin')

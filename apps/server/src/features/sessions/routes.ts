@@ -9,7 +9,8 @@ export const sessionRoutes: Route[] = [
     summary: 'Says whose token this is, and which departments they may enter',
     answer: meSchema,
     async handle({ session }) {
-      return { id: session.accountId, email: session.email, memberships: session.memberships };
+      const memberships = session.memberships.map(({ setUpVersion, ...membership }) => membership);
+      return { id: session.accountId, email: session.email, memberships };
     },
   }),
 ];

@@ -29,7 +29,7 @@ export async function addShift(tx: Tx, caller: Caller, body: NewShiftBody): Prom
   await insertShifts(tx, [{ ...body, id, stationId: station.id, spots }]);
 
   const shift = await readShift(tx, caller, id);
-  await recordHistory(tx, {
+  recordHistory(tx, {
     actorId: caller.memberId,
     summary: `Added the shift ${describeShift(shift, timezone)}`,
   });

@@ -35,7 +35,7 @@ export async function cancelShift(
     line: describeSpot(spot, timezone),
   }));
   await sendShiftNews(tx, 'cancelled', news, reason);
-  await recordHistory(tx, {
+  recordHistory(tx, {
     actorId: caller.memberId,
     summary: `Cancelled the shift ${describeShift(chosen, timezone)}${andLater(shifts)}`,
     reason,

@@ -70,7 +70,7 @@ export async function editShift(
     tx,
     changes.flatMap(({ before }) => before.assigneeId ?? []),
   );
-  await recordHistory(tx, {
+  recordHistory(tx, {
     actorId: caller.memberId,
     summary: describeEdit(tx, chosen, edited),
   });

@@ -39,7 +39,7 @@ export async function lockShifts(tx: Tx, shiftIds: string[]): Promise<WholeShift
   const seen = await listSpotsOfShifts(tx, shiftIds);
   const people = new Set([null, ...seen.map((spot) => spot.assigneeId)]);
   const seats = new Set(seen.map((spot) => spot.seatId));
-  await lockPeopleThenSpots(tx, [...people], [...seats]);
+  lockPeopleThenSpots(tx, [...people], [...seats]);
 
   // Whoever joined during the wait is not locked, and no person may be locked after a spot.
   const shifts = await loadShifts(tx, shiftIds);

@@ -22,7 +22,7 @@ export async function changeAssignees(tx: Tx, changes: AssigneeChange[]): Promis
   const emptiedIds = changes.filter(({ memberId }) => !memberId).map(({ spot }) => spot.id);
   await announceWithdrawn(tx, emptiedIds);
 
-  await updateAssignees(
+  updateAssignees(
     tx,
     changes.map(({ spot, memberId, isOwnSignUp }) => ({
       spotId: spot.id,

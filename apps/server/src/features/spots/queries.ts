@@ -13,12 +13,12 @@ export type SpotRow = Selectable<ScheduledSpots>;
 export const LONGEST_SHIFT = (LIMITS.shiftDays + 1) * DAY;
 
 /** Every change to who holds what starts here. Read afterwards, and lock no person after a spot. */
-export async function lockPeopleThenSpots(
+export function lockPeopleThenSpots(
   tx: Tx,
   memberIds: (string | null)[],
   spotIds: (string | null)[],
-): Promise<void> {
-  await sql`select lock_people_then_spots(${memberIds}, ${spotIds})`.execute(tx.db);
+): void {
+  tx.send(sql`select lock_people_then_spots(${memberIds}, ${spotIds})`);
 }
 
 function selectSpots(tx: Tx) {
@@ -68,13 +68,13 @@ export function listSpotsHeldBy(tx: Tx, memberIds: string[]): Promise<SpotRow[]>
 
 type NewAssignee = { spotId: string; memberId: string | null; signedUpAt: Instant | null };
 
-export async function updateAssignees(tx: Tx, assignees: NewAssignee[]): Promise<void> {
-  await sql`
+export function updateAssignees(tx: Tx, assignees: NewAssignee[]): void {
+  tx.send(sql`
     update spots set assignee_id = next."memberId", signed_up_at = next."signedUpAt", flag = null
     from json_to_recordset(${JSON.stringify(assignees)})
       as next ("spotId" uuid, "memberId" uuid, "signedUpAt" timestamptz)
     where spots.id = next."spotId" and spots.id = any(${assignees.map(({ spotId }) => spotId)})
-  `.execute(tx.db);
+  `);
 }
 
 function selectSpotsOf(tx: Tx, memberId: string) {

@@ -12,7 +12,7 @@ import { changeAssignees } from './changeAssignees';
 import { lockPeopleThenSpots } from './queries';
 
 export async function signUp(tx: Tx, caller: Caller, spotId: string, part: Part): Promise<Shift> {
-  await lockPeopleThenSpots(tx, [caller.memberId], [spotId]);
+  lockPeopleThenSpots(tx, [caller.memberId], [spotId]);
   const { spot, wanted } = await findPart(tx, spotId, part);
   const isRepeat = spot.assigneeId === caller.memberId;
   if (isRepeat) return readShift(tx, caller, spot.shiftId);
@@ -26,7 +26,7 @@ export async function signUp(tx: Tx, caller: Caller, spotId: string, part: Part)
 
   await shrinkSpot(tx, spot, taken);
   await changeAssignees(tx, [{ spot, memberId: caller.memberId, isOwnSignUp: true }]);
-  await recordHistory(tx, {
+  recordHistory(tx, {
     actorId: caller.memberId,
     summary: `Signed up for ${describeSpot(taken, tx.department.timezone)}`,
   });

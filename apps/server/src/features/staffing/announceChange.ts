@@ -21,7 +21,7 @@ export async function announceChange(
   change: OfficersChange,
 ): Promise<void> {
   const { memberId, spot, summary, title, details, reason } = change;
-  await recordHistory(tx, { actorId: officer.memberId, summary: `${summary}: ${details}`, reason });
+  recordHistory(tx, { actorId: officer.memberId, summary: `${summary}: ${details}`, reason });
   if (memberId === officer.memberId) return;
 
   const body = `${details}. By ${officer.displayName}${reason ? `: “${reason}”` : '.'}`;

@@ -29,7 +29,7 @@ export async function assignMember(
   if (!isOfficer(caller.role)) throw new Refused(wrongRole('officer'));
   const memberId = order.memberId ?? caller.memberId;
 
-  await lockPeopleThenSpots(tx, [memberId], [spotId]);
+  lockPeopleThenSpots(tx, [memberId], [spotId]);
   const { spot, wanted } = await findPart(tx, spotId, order);
   if (spot.assigneeId === memberId) return readShift(tx, caller, spot.shiftId);
 

@@ -13,7 +13,7 @@ export async function lockHeldSpot(
   seenMemberId?: string,
 ): Promise<HeldSpotRow> {
   const assigneeId = seenMemberId ?? (await getSpot(tx, spotId)).assigneeId;
-  await lockPeopleThenSpots(tx, [assigneeId], [spotId]);
+  lockPeopleThenSpots(tx, [assigneeId], [spotId]);
 
   const spot = await getSpot(tx, spotId);
   if (assigneeId === null || spot.assigneeId !== assigneeId) throw new Refused(scheduleChanged());

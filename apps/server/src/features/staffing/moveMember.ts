@@ -33,7 +33,7 @@ export async function moveMember(
   toSpotId: string,
   move: MoveBody,
 ): Promise<Shift> {
-  await lockPeopleThenSpots(tx, [move.memberId], [toSpotId, move.fromSpotId]);
+  lockPeopleThenSpots(tx, [move.memberId], [toSpotId, move.fromSpotId]);
   const gap = await getSpot(tx, toSpotId);
   const opened = await moveInto(tx, caller, gap, move);
   await alertOpenSpots(tx, [opened], [move.memberId, caller.memberId]);

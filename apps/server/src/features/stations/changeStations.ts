@@ -15,7 +15,7 @@ export async function addStation(tx: Tx, caller: Caller, name: string): Promise<
     throw new Refused(nameTaken('station'));
   }
 
-  await recordHistory(tx, { actorId: caller.memberId, summary: `Added the station ${name}` });
+  recordHistory(tx, { actorId: caller.memberId, summary: `Added the station ${name}` });
   return station;
 }
 
@@ -29,7 +29,7 @@ export async function renameStation(
   if (station.name === name) return station;
 
   await refuseDuplicate(updateStation(tx, id, { name }), stationNameUsedBefore());
-  await recordHistory(tx, {
+  recordHistory(tx, {
     actorId: caller.memberId,
     summary: `Renamed the station ${station.name} to ${name}`,
   });
@@ -44,7 +44,7 @@ export async function removeStation(tx: Tx, caller: Caller, id: string): Promise
   const upcoming = await countUpcomingShiftsAt(tx, id);
   if (upcoming > 0) throw new Refused(stillInUse(name, [countOf(upcoming, 'upcoming shift')]));
 
-  await recordHistory(tx, { actorId: caller.memberId, summary: `Removed the station ${name}` });
+  recordHistory(tx, { actorId: caller.memberId, summary: `Removed the station ${name}` });
 }
 
 async function getStation(tx: Tx, id: string): Promise<Station> {

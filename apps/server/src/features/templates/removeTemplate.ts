@@ -7,7 +7,7 @@ import { deleteTemplate, lockTemplate } from './queries';
 export async function removeTemplate(tx: Tx, caller: Caller, templateId: string): Promise<void> {
   const template = await lockTemplate(tx, templateId);
   await deleteTemplate(tx, templateId);
-  await recordHistory(tx, {
+  recordHistory(tx, {
     actorId: caller.memberId,
     summary: `Deleted the shift template ${template.name}`,
   });

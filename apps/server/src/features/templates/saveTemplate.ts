@@ -28,7 +28,7 @@ export async function saveTemplate(
 
   const template = { ...body, id: templateId ?? randomUUID(), spots };
   await upsertTemplate(tx, template);
-  await recordHistory(tx, {
+  recordHistory(tx, {
     actorId: caller.memberId,
     summary: `${before ? 'Changed' : 'Added'} the shift template ${template.name}: ${body.startTime}, ${describeSeats(tx, spots)}`,
   });

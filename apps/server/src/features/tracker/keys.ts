@@ -19,14 +19,14 @@ export async function createKey(tx: Tx, caller: Caller, name: string): Promise<N
 
   const key = `rigseat_${randomBytes(32).toString('hex')}`;
   const saved = await insertKey(tx, name, fingerprint(key));
-  await recordHistory(tx, { actorId: caller.memberId, summary: `Created the tracker key ${name}` });
+  recordHistory(tx, { actorId: caller.memberId, summary: `Created the tracker key ${name}` });
   return { ...saved, key };
 }
 
 export async function revokeKey(tx: Tx, caller: Caller, id: string): Promise<void> {
   const key = await deleteKey(tx, id);
   if (!key) throw new Refused(notFound('key'));
-  await recordHistory(tx, {
+  recordHistory(tx, {
     actorId: caller.memberId,
     summary: `Revoked the tracker key ${key.name}`,
   });

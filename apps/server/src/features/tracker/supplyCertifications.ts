@@ -18,7 +18,7 @@ export async function supplyCertifications(tx: Tx, rows: TrackerRow[]): Promise<
 
   const memberIds = [...new Set(news.map(({ member }) => member.id))];
   const today = localDate(tx.now, tx.department.timezone);
-  await lockPeopleThenSpots(tx, memberIds, []);
+  lockPeopleThenSpots(tx, memberIds, []);
   await saveTracked(
     tx,
     news.map(({ member, qualification, expiresOn, withdrawn }) => ({
@@ -28,7 +28,7 @@ export async function supplyCertifications(tx: Tx, rows: TrackerRow[]): Promise<
       withdrawnOn: withdrawn ? today : null,
     })),
   );
-  await recordHistories(tx, null, news.map(describeCard));
+  recordHistories(tx, null, news.map(describeCard));
   await reviewAssignments(tx, memberIds);
   return { changed: news.length, unchanged: cards.length - news.length, unmatched };
 }

@@ -23,7 +23,7 @@ export async function announceStep(
 ): Promise<void> {
   const title = stepTitle(step, trade);
   const description = describeTrade(trade, tx.department.timezone);
-  await insertTradeEvent(tx, {
+  insertTradeEvent(tx, {
     tradeId: trade.id,
     step,
     at: tx.now,
@@ -31,7 +31,7 @@ export async function announceStep(
     pickerId: trade.toMemberId,
     reason,
   });
-  await recordHistory(tx, { actorId, summary: `${title}: ${description}`, reason });
+  recordHistory(tx, { actorId, summary: `${title}: ${description}`, reason });
 
   const deciders = step === 'pickedUp' ? decidersOf(trade, await listOfficerIds(tx)) : [];
   const concerned = new Set([trade.fromMemberId, trade.toMemberId, ...deciders]);

@@ -9,6 +9,6 @@ export async function lockTrade(
   pickerId: string | null = null,
 ): Promise<TradeRow> {
   const { fromMemberId, spotId, returnSpotId } = await getTrade(tx, tradeId);
-  await lockPeopleThenSpots(tx, [fromMemberId, pickerId], [spotId, returnSpotId]);
+  lockPeopleThenSpots(tx, [fromMemberId, pickerId], [spotId, returnSpotId]);
   return getTrade(tx, tradeId);
 }

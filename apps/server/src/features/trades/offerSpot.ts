@@ -24,7 +24,7 @@ import { findExchangeRefusal } from './refusals';
 
 export async function offerSpot(tx: Tx, caller: Caller, offer: OfferBody): Promise<Trade> {
   const returnSpotId = offer.returnSpotId ?? null;
-  await lockPeopleThenSpots(
+  lockPeopleThenSpots(
     tx,
     [caller.memberId, offer.toMemberId ?? null],
     [offer.spotId, returnSpotId],

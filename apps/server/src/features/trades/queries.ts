@@ -135,6 +135,6 @@ export async function updateLiveTrade(tx: Tx, trade: TradeRow): Promise<boolean>
   return numUpdatedRows > 0;
 }
 
-export async function insertTradeEvent(tx: Tx, event: Insertable<TradeEvents>): Promise<void> {
-  await tx.db.insertInto('tradeEvents').values(event).execute();
+export function insertTradeEvent(tx: Tx, event: Insertable<TradeEvents>): void {
+  tx.send(tx.db.insertInto('tradeEvents').values(event));
 }

@@ -59,7 +59,7 @@ test('two workers that have both found a reminder due send it once', async () =>
   const worker = () =>
     inDepartment(world.services, member, async (tx) => {
       const [{ alert }] = await planReminders(tx, [member.id]);
-      await lockPeopleThenSpots(tx, [], [spot.id]);
+      lockPeopleThenSpots(tx, [], [spot.id]);
       await sendAlerts(tx, [alert]);
     });
 

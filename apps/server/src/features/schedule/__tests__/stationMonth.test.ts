@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { aDepartment, at, world } from '../../../../test/harness';
 import { inDepartment } from '../../../db/transaction';
-import { readStationVersion } from '../queries';
+import { readScheduleVersion } from '../queries';
 
 async function spotsAt(person, station) {
   const { body } = await person.get(`/months/2027-06?station=${station}`).expect(200);
@@ -32,7 +32,7 @@ test("a station's month shows a sign-up there", async () => {
 test("a sign-up leaves another station's version alone", async () => {
   const { member, open } = await twoStationsAlreadyRead();
   const readVersion = () =>
-    inDepartment(world.services, member, (tx) => readStationVersion(tx, 'Station 1'));
+    inDepartment(world.services, member, (tx) => readScheduleVersion(tx, 'Station 1'));
   const before = await readVersion();
 
   await member.post(`/spots/${open.id}/assign`).expect(200);

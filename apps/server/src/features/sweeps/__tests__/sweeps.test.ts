@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { aDepartment, alertsOf, seenBy, world } from '../../../../test/harness';
 import { sweepAt } from '../../../../test/sent';
@@ -66,10 +66,9 @@ test("one department's failure does not stop another's reminders", async () => {
   const member = await department.member();
   await broken.spotHeldBy(await broken.member());
   await department.spotHeldBy(member);
-  await world.services.db
-    .deleteFrom('scheduleVersions')
-    .where('departmentId', '=', broken.id)
-    .execute();
+  const alterAlerts = (how) => world.services.pool.query(`alter table alerts ${how}`);
+  await alterAlerts(`add constraint broken check (department_id <> '${broken.id}')`);
+  onTestFinished(() => alterAlerts('drop constraint broken'));
 
   await sweepAt('2027-06-11 19:00');
 
