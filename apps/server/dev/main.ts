@@ -6,6 +6,7 @@ import { buildApp } from '../src/app';
 import { systemClock } from '../src/clock';
 import { connect } from '../src/db/connect';
 import { mailAlerts } from '../src/features/alerts/deliver';
+import { emptyOutbox } from '../src/features/alerts/queries';
 import { workerOptions } from '../src/jobs/worker';
 import { createLogger } from '../src/logger';
 import { createSocketPushSender } from '../src/push/socketPushSender';
@@ -39,6 +40,7 @@ const services: Services = {
 await loadSample(services);
 
 // The mail that loading the sample causes would push the logins off the screen.
+await emptyOutbox(services.db);
 await runOnce(workerOptions({ ...services, mailer: { send: async () => {} } }, { mailAlerts }));
 
 // The preview is a page from another port, which may read only the headers named here.

@@ -4,6 +4,7 @@ import { randomBytes } from 'node:crypto';
 import { copyDatabase, databaseUrl, dropDatabase } from '../dev/databases';
 import { buildApp } from '../src/app';
 import { connect } from '../src/db/connect';
+import { emptyOutbox } from '../src/features/alerts/queries';
 import { enqueueJobs } from '../src/jobs/queries';
 import { schedule } from '../src/jobs/schedule';
 import { mailTasks, tasks } from '../src/jobs/tasks';
@@ -64,7 +65,13 @@ export async function startWorld(template: string) {
 
   // Only when it batches does graphile-worker record each job's end before it returns.
   const preset = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
-  const runJobs = () => runOnce({ ...workerOptions(services, { ...tasks, ...mailTasks }), preset });
+  const options = { ...workerOptions(services, { ...tasks, ...mailTasks }), preset };
+  async function runJobs() {
+    await runOnce(options);
+    // Those jobs may have sent alerts too.
+    await emptyOutbox(services.db);
+    await runOnce(options);
+  }
 
   return {
     url: `http://127.0.0.1:${server.port}`,

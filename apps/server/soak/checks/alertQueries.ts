@@ -73,9 +73,13 @@ export async function listDueReminders(pool: Pool): Promise<{ wasRaised: boolean
   return rows;
 }
 
-export async function countDeliveryJobs(pool: Pool): Promise<number> {
-  const { rows } = await pool.query(
-    "select count(*)::integer from graphile_worker.jobs where task_identifier in ('mailAlerts', 'pushAlerts')",
-  );
+export async function countWaitingDeliveries(pool: Pool): Promise<number> {
+  const { rows } = await pool.query(`
+    select count(*)::integer from (
+      select from graphile_worker.jobs where task_identifier in ('mailAlerts', 'pushAlerts')
+      union all
+      select from outbox
+    ) as waiting
+  `);
   return rows[0].count;
 }

@@ -5,7 +5,12 @@ import { groupBy } from '@rigseat/domain';
 
 import type { Phone } from '../phones';
 import { waitUntil } from '../waitUntil';
-import { countDeliveryJobs, listAlerts, listDueReminders, type RaisedAlert } from './alertQueries';
+import {
+  countWaitingDeliveries,
+  listAlerts,
+  listDueReminders,
+  type RaisedAlert,
+} from './alertQueries';
 import { type Check, check } from './check';
 
 // A mail's Date header is in whole seconds, and is written before the mail is sent.
@@ -17,7 +22,9 @@ type Received = { mails: ParsedMail[]; phones: Map<string, Phone>; killTimes: nu
 export function waitForDeliveries(pool: Pool): Promise<void> {
   return waitUntil(async () => {
     const reminders = await listDueReminders(pool);
-    return reminders.every(({ wasRaised }) => wasRaised) && (await countDeliveryJobs(pool)) === 0;
+    return (
+      reminders.every(({ wasRaised }) => wasRaised) && (await countWaitingDeliveries(pool)) === 0
+    );
   }, 240);
 }
 

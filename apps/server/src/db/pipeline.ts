@@ -1,5 +1,4 @@
 // Kysely's own transactions wait for each statement, and the trips cost more than the statements.
-import type { CompiledQuery } from 'kysely';
 import type { Pool, PoolClient, QueryResult } from 'pg';
 
 import { type Db, kyselyOver } from './connect';
@@ -7,11 +6,13 @@ import { prepared } from './preparedStatements';
 
 export type Transaction = {
   db: Db;
+  /** Plain SQL for the busiest calls, where Kysely would double the cost. Columns keep their names. */
+  query<Row>(text: string, values: unknown[]): Promise<Row[]>;
   /**
    * For a statement whose answer nobody needs. It runs before whatever is asked after it, and if it
    * fails, the transaction fails with its error.
    */
-  send(statement: { compile(db: Db): CompiledQuery }): void;
+  send(text: string, values: unknown[]): void;
 };
 
 export async function inTransaction<Result>(
@@ -22,7 +23,7 @@ export async function inTransaction<Result>(
   let firstError: Error | undefined;
   let isOver = false;
 
-  function query(text: string, values: unknown[] = []): Promise<QueryResult> {
+  function run(text: string, values: unknown[]): Promise<QueryResult> {
     // By now the connection may be serving another department.
     if (isOver) throw new Error('This transaction is over');
     if (firstError) throw firstError;
@@ -35,16 +36,16 @@ export async function inTransaction<Result>(
     });
   }
 
-  const db = kyselyOver(async () => ({ query, release: doNothing }));
-  const send: Transaction['send'] = (statement) => {
-    const { sql, parameters } = statement.compile(db);
-    query(sql, [...parameters]).catch(doNothing);
+  const transaction: Transaction = {
+    db: kyselyOver(async () => ({ query: run, release: doNothing })),
+    query: async (text, values) => (await run(text, values)).rows,
+    send: (text, values) => void run(text, values).catch(doNothing),
   };
 
   try {
-    query('begin').catch(doNothing);
-    const result = await work({ db, send });
-    const commit = query('commit');
+    transaction.send('begin', []);
+    const result = await work(transaction);
+    const commit = run('commit', []);
     isOver = true;
     await commit;
     // PostgreSQL answers the commit of a failed transaction with a rollback, and no error.

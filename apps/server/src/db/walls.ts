@@ -1,16 +1,16 @@
-import { sql } from 'kysely';
-
 import type { Transaction } from './pipeline';
-import { planForLookUps } from './planning';
+import { PLAN_FOR_LOOK_UPS } from './planning';
+
+const WALL_IN = `
+  select concat(
+    set_config('rigseat.department_id', $1, true),
+    set_config('rigseat.account_id', $2, true),
+    set_config('role', 'rigseat_app', true),
+    ${PLAN_FOR_LOOK_UPS}
+  )
+`;
 
 /** Walls the rest of the transaction in with one department's rows. */
-export function wallIn({ send }: Transaction, departmentId: string, accountId = ''): void {
-  send(sql`
-    select concat(
-      set_config('rigseat.department_id', ${departmentId}, true),
-      set_config('rigseat.account_id', ${accountId}, true),
-      set_config('role', 'rigseat_app', true),
-      ${planForLookUps}
-    )
-  `);
+export function wallIn(transaction: Transaction, departmentId: string, accountId = ''): void {
+  transaction.send(WALL_IN, [departmentId, accountId]);
 }

@@ -7,5 +7,6 @@ export function compress(): RequestHandler {
   // Each chunk is a trip to a worker thread, and a typical month fits in one of these.
   const chunkSize = 64 * 1024;
   const brotli = { chunkSize, params: { [constants.BROTLI_PARAM_QUALITY]: 1 } };
-  return compression({ chunkSize, level: 2, brotli });
+  // A smaller answer fits in a connection's first packets, so compressing it saves no trip.
+  return compression({ threshold: '8kb', chunkSize, level: 2, brotli });
 }

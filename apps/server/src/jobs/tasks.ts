@@ -1,4 +1,5 @@
 import { mailAlerts, pushAlerts } from '../features/alerts/deliver';
+import { emptyOutbox } from '../features/alerts/queries';
 import { mailReset } from '../features/auth/passwordReset';
 import { purgeSignIns } from '../features/auth/purgeSignIns';
 import { lockAndReview } from '../features/flags/lockAndReview';
@@ -19,6 +20,7 @@ import { sweep } from './sweep';
 export type Task = (services: Services, payload: unknown) => Promise<void>;
 
 export const tasks: Record<string, Task> = {
+  emptyOutbox: ({ db }) => emptyOutbox(db),
   pushAlerts,
   publishNextStep,
   ...sweep('reminders', { find: listMembersToRemind, act: sendReminders }),

@@ -1,11 +1,14 @@
 import { Logger, parseCronItems, run, type RunnerOptions, type TaskList } from 'graphile-worker';
 
 import { isUnreachable } from '../db/isUnreachable';
+import { emptyOutbox } from '../features/alerts/queries';
+import { repeat } from '../repeat';
 import type { Services } from '../services';
 import { schedule } from './schedule';
 import { mailTasks, type Task, tasks } from './tasks';
 
 const JOBS_AT_ONCE = 4;
+const OUTBOX_CHECK_MS = 250;
 
 export function workerOptions(services: Services, chosen: Record<string, Task>): RunnerOptions {
   const taskList: TaskList = {};
@@ -20,7 +23,7 @@ export function workerOptions(services: Services, chosen: Record<string, Task>):
   return { pgPool: services.pool, taskList, logger, noHandleSignals: true, parsedCronItems: [] };
 }
 
-/** Runs jobs and the schedule. Stopping waits for the jobs that have begun. */
+/** Runs jobs and the schedule, and empties the outbox. Stopping waits for the jobs that have begun. */
 export async function startWorkers(services: Services): Promise<{ stop(): Promise<void> }> {
   // graphile-worker does not await its record of a job's end, so an outage would end the process.
   function surviveOutage(error: unknown): void {
@@ -41,8 +44,16 @@ export async function startWorkers(services: Services): Promise<{ stop(): Promis
     run({ ...workerOptions(services, mailTasks), concurrency: JOBS_AT_ONCE }),
   ]);
 
+  const stopping = new AbortController();
+  void repeat(() => emptyOutbox(services.db), {
+    pauseMs: OUTBOX_CHECK_MS,
+    signal: stopping.signal,
+    onError: (err) => services.logger.warn({ err }, 'The outbox could not be emptied'),
+  });
+
   return {
     async stop() {
+      stopping.abort();
       await Promise.all(runners.map((runner) => runner.stop()));
       process.off('unhandledRejection', surviveOutage);
     },

@@ -29,12 +29,12 @@ export function phonesOf(io: SocketServer): Phone[] {
 
 /** Reads these phones' sessions again, hangs up on those that have ended, and returns the rest. */
 export async function keepSignedIn(
-  { db, clock }: Pick<Services, 'db' | 'clock'>,
+  { pool, clock }: Pick<Services, 'pool' | 'clock'>,
   phones: Phone[],
 ): Promise<Phone[]> {
   if (phones.length === 0) return [];
   const rows = await listSessions(
-    db,
+    pool,
     phones.map(({ data }) => data.session.id),
   );
   const sessions = new Map(rows.map((session) => [session.id, session]));

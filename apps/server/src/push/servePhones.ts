@@ -1,9 +1,8 @@
-import { setTimeout as wait } from 'node:timers/promises';
-
 import { PUSH_EVENT } from '@rigseat/domain';
 
 import { authenticate } from '../features/sessions/authenticate';
 import { Refused } from '../refused';
+import { repeat } from '../repeat';
 import type { Services } from '../services';
 import { keepSignedIn, type Phone, phonesOf, type SocketServer } from './phones';
 import { readVersions } from './queries';
@@ -29,25 +28,11 @@ export function servePhones(io: SocketServer, services: Services, signal: AbortS
   });
   io.on('connection', (phone) => phone.emit(PUSH_EVENT, { kind: 'connected' }));
 
-  async function every(
-    interval: number,
-    check: (services: Services, phones: Phone[]) => Promise<unknown>,
-  ): Promise<void> {
-    while (!signal.aborted) {
-      try {
-        await check(services, phonesOf(io));
-      } catch (error) {
-        services.logger.warn(
-          { err: error },
-          'The connected phones could not be brought up to date',
-        );
-        await wait(1000, null, { ref: false });
-      }
-      await wait(interval, null, { ref: false });
-    }
-  }
-  void every(SCHEDULE_CHECK_MS, announceChanges);
-  void every(SESSION_CHECK_MS, keepSignedIn);
+  const onError = (err: unknown): void =>
+    services.logger.warn({ err }, 'The connected phones could not be brought up to date');
+  const every = (pauseMs: number) => ({ pauseMs, signal, onError });
+  void repeat(() => announceChanges(services, phonesOf(io)), every(SCHEDULE_CHECK_MS));
+  void repeat(() => keepSignedIn(services, phonesOf(io)), every(SESSION_CHECK_MS));
 }
 
 async function announceChanges(services: Services, phones: Phone[]): Promise<void> {

@@ -11,7 +11,7 @@ const MOST_REMEMBERED = 50_000;
 /** A whole batch goes to the other processes as one message, and each serves its own phones. */
 export function createSocketPushSender(
   io: SocketServer,
-  services: Pick<Services, 'db' | 'clock' | 'logger'>,
+  services: Pick<Services, 'pool' | 'clock' | 'logger'>,
 ): PushSender {
   // A batch that one process missed is sent again to them all.
   const sent = new LRUCache<string, true>({ max: MOST_REMEMBERED });

@@ -1,25 +1,27 @@
-import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
 import { world } from '../../../test/harness';
 import { inTransaction } from '../pipeline';
 
-const addAccount = sql`insert into accounts (email, password_hash) values ('june@example.org', '')`;
-const divideByZero = sql`select 1 / ${0}`;
+const addAccount = [
+  "insert into accounts (email, password_hash) values ($1, '')",
+  ['june@example.org'],
+];
+const divideByZero = ['select 1 / $1', [0]];
 
 const run = (work) => inTransaction(world.services.pool, work);
 const listAccounts = (db = world.services.db) =>
   db.selectFrom('accounts').select('email').execute();
 
 test('a statement that is sent last is committed', async () => {
-  await run(async ({ send }) => send(addAccount));
+  await run(async ({ send }) => send(...addAccount));
 
   expect(await listAccounts()).toEqual([{ email: 'june@example.org' }]);
 });
 
 test('a read sees what was sent before it', async () => {
   const seen = await run(({ db, send }) => {
-    send(addAccount);
+    send(...addAccount);
     return listAccounts(db);
   });
 
@@ -27,12 +29,12 @@ test('a read sees what was sent before it', async () => {
 });
 
 test('a sent statement that fails just before the commit fails the transaction', async () => {
-  await expect(run(async ({ send }) => send(divideByZero))).rejects.toThrow('division by zero');
+  await expect(run(async ({ send }) => send(...divideByZero))).rejects.toThrow('division by zero');
 });
 
 test('a read after a sent statement that failed gets that error', async () => {
   const transaction = run(({ db, send }) => {
-    send(divideByZero);
+    send(...divideByZero);
     return listAccounts(db);
   });
 
@@ -41,11 +43,11 @@ test('a read after a sent statement that failed gets that error', async () => {
 
 test.each([
   ['PostgreSQL refuses', divideByZero],
-  ['pg cannot write', sql`select ${{ tooBigForJson: 1n }}::json`],
+  ['pg cannot write', ['select $1::json', [{ tooBigForJson: 1n }]]],
 ])('nothing is committed beside a statement that %s', async (_name, faulty) => {
   const transaction = run(async ({ send }) => {
-    send(addAccount);
-    send(faulty);
+    send(...addAccount);
+    send(...faulty);
   });
   await expect(transaction).rejects.toThrow();
 
@@ -53,7 +55,7 @@ test.each([
 });
 
 test('work that swallows a failure still fails', async () => {
-  const transaction = run(({ db }) => divideByZero.execute(db).catch(() => 'done'));
+  const transaction = run(({ query }) => query(...divideByZero).catch(() => 'done'));
 
   await expect(transaction).rejects.toThrow('division by zero');
 });
@@ -65,11 +67,14 @@ test('a transaction that has ended takes no more statements', async () => {
 });
 
 test('a statement first met behind a failed one still works afterwards', async () => {
-  const fresh = sql`select ${7}::integer as lucky`;
-  const failing = run(async ({ send }) => [divideByZero, fresh].forEach(send));
+  const fresh = ['select $1::integer as lucky', [7]];
+  const failing = run(async ({ send }) => {
+    send(...divideByZero);
+    send(...fresh);
+  });
   await expect(failing).rejects.toThrow();
 
-  const { rows } = await run(({ db }) => fresh.execute(db));
+  const rows = await run(({ query }) => query(...fresh));
 
   expect(rows).toEqual([{ lucky: 7 }]);
 });

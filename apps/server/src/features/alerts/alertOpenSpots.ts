@@ -14,7 +14,7 @@ export async function alertOpenSpots(
 ): Promise<void> {
   const urgent = spots.filter((spot) => spot.required && spot.start <= addTime(tx.now, SOON));
   const alerts = await wordOpenSpots(tx, urgent);
-  await sendAlerts(
+  sendAlerts(
     tx,
     alerts.filter(({ memberId }) => !exceptMemberIds.includes(memberId)),
   );

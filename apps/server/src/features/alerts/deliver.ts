@@ -1,4 +1,4 @@
-// The two jobs that sendAlerts enqueues. Neither holds a transaction open while it sends.
+// The two jobs that emptyOutbox enqueues. Neither holds a transaction open while it sends.
 import { setTimeout as wait } from 'node:timers/promises';
 import { z } from 'zod';
 
@@ -16,7 +16,8 @@ export async function pushAlerts(services: Services, payload: unknown): Promise<
   const alerts = await inDepartment(services, job, async (tx) =>
     keepDeliverable(tx, await listToPush(tx, job.alertIds), 'Push'),
   );
-  const pushes = alerts.flatMap((alert) => {
+  // Oldest first, so that a phone shows the latest news on top.
+  const pushes = alerts.toReversed().flatMap((alert) => {
     const message = { kind: 'alert' as const, notice: toNotice(alert, job.departmentId) };
     return alert.accountId ? { accountId: alert.accountId, message } : [];
   });

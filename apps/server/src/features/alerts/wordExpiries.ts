@@ -8,18 +8,18 @@ import {
 } from '@rigseat/domain';
 
 import type { Tx } from '../../db/transaction';
-import { type CandidateRow, listCandidateRows } from '../eligibility/queries';
+import { listMemberRows, type MemberRow } from '../eligibility/queries';
 import type { NewAlert } from './queries';
 
 const WARNING_DAYS = [7, 30, 60];
 
 /** A warning for each certification that is near its end. Its key changes at 60, 30 and 7 days. */
 export async function wordExpiries(tx: Tx, memberIds?: string[]): Promise<NewAlert[]> {
-  const members = await listCandidateRows(tx, { start: tx.now, end: tx.now }, memberIds);
+  const members = await listMemberRows(tx, memberIds);
   return members.flatMap((member) => warningsFor(tx, member));
 }
 
-function warningsFor(tx: Tx, member: CandidateRow): NewAlert[] {
+function warningsFor(tx: Tx, member: MemberRow): NewAlert[] {
   const today = localDate(tx.now, tx.department.timezone);
   return member.qualifications.flatMap((key) => {
     const expiresOn = expiryOf(key, member.certifications);

@@ -36,7 +36,7 @@ export async function insertDepartment(db: Db, department: NewDepartment): Promi
  * Returns the transaction with the department as the change before left it.
  */
 export async function lockSetUp(tx: Tx): Promise<Tx> {
-  tx.send(tx.db.selectFrom('departments').select('id').forNoKeyUpdate());
+  tx.send('select from departments where id = $1 for no key update', [tx.department.id]);
   return { ...tx, department: await readDepartment(tx.db, tx.department.id) };
 }
 

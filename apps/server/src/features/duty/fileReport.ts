@@ -73,7 +73,7 @@ async function alertEquipmentIssue(
 ): Promise<void> {
   const where = describeSpot(spot, tx.department.timezone);
   const officerIds = (await listOfficerIds(tx)).filter((id) => id !== caller.memberId);
-  await sendAlerts(
+  sendAlerts(
     tx,
     officerIds.map((memberId) => ({
       memberId,

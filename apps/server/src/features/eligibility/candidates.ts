@@ -3,6 +3,7 @@ import {
   contains,
   credentialsOf,
   findRefusal,
+  groupBy,
   type Hours,
   hoursThatMatter,
   hoursToTake,
@@ -15,9 +16,10 @@ import {
 
 import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
-import { type CandidateRow, listCandidateRows } from './queries';
+import { listBusyRows, listMemberRows, type MemberRow } from './queries';
+import { rowsOfRoster } from './rowsOfRoster';
 
-export type RosterCandidate = Candidate & CandidateRow;
+export type RosterCandidate = Candidate & MemberRow & { markedOut: Hours[] };
 
 /** Ready for any question about a spot within `hours`. Without `memberIds`, the whole roster. */
 export async function loadCandidates(
@@ -25,9 +27,28 @@ export async function loadCandidates(
   hours: Hours,
   memberIds?: string[],
 ): Promise<RosterCandidate[]> {
-  const rows = await listCandidateRows(tx, hoursThatMatter(hours, tx.department), memberIds);
-  const { qualifications } = tx.department;
-  return rows.map((row) => Object.assign(row, { credentials: credentialsOf(row, qualifications) }));
+  const [members, busyRows] = await Promise.all([
+    memberIds ? listMemberRows(tx, memberIds) : rowsOfRoster(tx),
+    listBusyRows(tx, hoursThatMatter(hours, tx.department), memberIds),
+  ]);
+  const busyByMember = groupBy(busyRows, ({ memberId }) => memberId);
+
+  // A spread of the row takes several times as long over a large roster.
+  return members.map(({ id, displayName, active, canSignIn, qualifications, certifications }) => {
+    const busy: typeof busyRows = busyByMember.get(id) ?? [];
+    return {
+      id,
+      displayName,
+      active,
+      canSignIn,
+      qualifications,
+      certifications,
+      credentials: credentialsOf({ qualifications, certifications }, tx.department.qualifications),
+      heldSpots: busy.filter((row) => row.kind === 'held'),
+      busyElsewhere: busy.filter((row) => row.kind === 'elsewhere'),
+      markedOut: busy.filter((row) => row.kind === 'markedOut'),
+    };
+  });
 }
 
 export async function loadCandidate(

@@ -37,5 +37,5 @@ export async function alertNewFlags(tx: Tx, flags: NewFlag[]): Promise<void> {
       shiftId: own[0].spot.shiftId,
     });
   }
-  await sendAlerts(tx, alerts);
+  sendAlerts(tx, alerts);
 }

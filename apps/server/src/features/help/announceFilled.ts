@@ -22,5 +22,5 @@ export async function announceFilled(tx: Tx, spotIds: string[]): Promise<void> {
     shiftId: request.shiftId,
     spotId: request.id,
   }));
-  await sendAlerts(tx, alerts);
+  sendAlerts(tx, alerts);
 }

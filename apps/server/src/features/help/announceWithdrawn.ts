@@ -15,5 +15,5 @@ export async function announceWithdrawn(tx: Tx, spotIds: string[]): Promise<void
     shiftId: spot.shiftId,
     spotId: spot.id,
   }));
-  await sendAlerts(tx, alerts);
+  sendAlerts(tx, alerts);
 }

@@ -9,7 +9,7 @@ import {
 } from '@rigseat/domain';
 
 import type { Tx } from '../../db/transaction';
-import { PRIORITY } from '../../jobs/queries';
+import { enqueueJobs, PRIORITY } from '../../jobs/queries';
 import { Refused } from '../../refused';
 import { sendAlerts } from '../alerts/sendAlerts';
 import { canBeAsked, loadCandidates } from '../eligibility/candidates';
@@ -62,10 +62,12 @@ export async function requestHelp(
     spotId,
     helpRequestId: id,
   };
-  await sendAlerts(
+  sendAlerts(
     tx,
     recipientIds.map((memberId) => ({ ...alert, memberId })),
     PRIORITY.urgent,
   );
+  // Other alerts wait for the workers' next look at the outbox.
+  await enqueueJobs(tx.db, 'emptyOutbox', [{}], { priority: PRIORITY.urgent });
   return { ...request, id, spotId };
 }

@@ -1,5 +1,3 @@
-import { sql } from 'kysely';
-
 import type { Tx } from '../../db/transaction';
 
 type Change = {
@@ -10,13 +8,12 @@ type Change = {
   reason?: string | null;
 };
 
-export function recordHistory(tx: Tx, change: Change): void {
-  const row = { ...change, reason: change.reason || null, at: tx.now };
-  tx.send(tx.db.insertInto('history').values(row));
+export function recordHistory(tx: Tx, { actorId, summary, reason }: Change): void {
+  const values = [tx.now, actorId, summary, reason || null];
+  tx.send('insert into history (at, actor_id, summary, reason) values ($1, $2, $3, $4)', values);
 }
 
 export function recordHistories(tx: Tx, actorId: string | null, summaries: string[]): void {
-  tx.send(sql`
-    insert into history (at, actor_id, summary) select ${tx.now}, ${actorId}, unnest(${summaries}::text[])
-  `);
+  const values = [tx.now, actorId, summaries];
+  tx.send('insert into history (at, actor_id, summary) select $1, $2, unnest($3::text[])', values);
 }

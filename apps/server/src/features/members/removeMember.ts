@@ -55,7 +55,7 @@ async function unwindTradesTo(tx: Tx, memberId: string, reason: string): Promise
     if (trade.isToOnePerson || stateAt(trade, tx.now) === 'cancelled') {
       await lapseTrade(tx, trade, reason, [memberId]);
     } else {
-      await updateLiveTrade(tx, { ...trade, state: 'offered', toMemberId: null });
+      updateLiveTrade(tx, { ...trade, state: 'offered', toMemberId: null });
       await announceStep(tx, trade, {
         step: 'backedOut',
         actorId: null,

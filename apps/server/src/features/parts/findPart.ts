@@ -11,6 +11,7 @@ import {
 import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
 import { getSpot, type SpotRow } from '../spots/queries';
+import { shiftHoursOf } from '../spots/shiftHoursOf';
 import { listParts } from './queries';
 
 /** The spot that has the hours asked for, and that spot as it would be with only those hours. */
@@ -29,7 +30,7 @@ export async function findPart(
   const spot = parts.find((each) => contains(each, wanted));
   if (spot) return { spot, wanted: narrowedTo(spot, wanted) };
 
-  const isInShift = contains({ start: named.shiftStart, end: named.shiftEnd }, wanted);
+  const isInShift = contains(shiftHoursOf(named), wanted);
   if (!isInShift) throw new Refused(partOutsideSpot());
 
   const lacksOnlyHoursGone = isWithin(named, tx.now) && named.end === wanted.end;

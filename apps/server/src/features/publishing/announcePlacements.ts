@@ -13,7 +13,7 @@ export function sumByMember(placements: Placement[]): Placement[] {
   }));
 }
 
-export async function announcePlacements(tx: Tx, placements: Placement[]): Promise<void> {
+export function announcePlacements(tx: Tx, placements: Placement[]): void {
   const { timezone } = tx.department;
   const alerts = sumByMember(placements).map(({ memberId, count, shiftId, start }) => ({
     memberId,
@@ -22,5 +22,5 @@ export async function announcePlacements(tx: Tx, placements: Placement[]): Promi
     body: `Your crew's schedule is published, starting ${formatMoment(start, timezone)}.`,
     shiftId,
   }));
-  await sendAlerts(tx, alerts);
+  sendAlerts(tx, alerts);
 }

@@ -43,7 +43,7 @@ export async function publishNextStep(services: Services, payload: unknown): Pro
       await enqueueNextStep(tx, publicationId);
     } else {
       const results = await listStepResults(tx, publicationId);
-      await announcePlacements(
+      announcePlacements(
         tx,
         results.flatMap(({ placements }) => placements),
       );

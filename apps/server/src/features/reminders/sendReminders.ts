@@ -5,5 +5,5 @@ import { planReminders } from './planReminders';
 export async function sendReminders(tx: Tx, memberIds: string[]): Promise<void> {
   const reminders = await planReminders(tx, memberIds);
   const due = reminders.filter(({ at }) => at <= tx.now).map(({ alert }) => alert);
-  await sendAlerts(tx, due);
+  sendAlerts(tx, due);
 }

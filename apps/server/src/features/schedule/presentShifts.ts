@@ -1,17 +1,24 @@
 import { localDate, type Shift } from '@rigseat/domain';
 
 import type { Tx } from '../../db/transaction';
+import type { RosterCandidate } from '../eligibility/candidates';
 import type { Caller } from '../sessions/authenticate';
 import type { SpotRow } from '../spots/queries';
+import { shiftHoursOf } from '../spots/shiftHoursOf';
 import { loadParties, partyOf } from '../trades/parties';
 import { spotFacts, spotView, type Viewer } from './presentSpot';
 import type { ScheduleRows } from './scheduleRows';
 
 /** The shifts as this caller sees them now, with the reason for each spot that they may not take. */
-export async function presentShifts(tx: Tx, caller: Caller, rows: ScheduleRows): Promise<Shift[]> {
+export async function presentShifts(
+  tx: Tx,
+  caller: Caller,
+  rows: ScheduleRows,
+  known?: RosterCandidate,
+): Promise<Shift[]> {
   if (rows.shifts.length === 0) return [];
 
-  const viewer = await loadViewer(tx, caller, rows);
+  const viewer = await loadViewer(tx, caller, rows, known);
   return rows.shifts.map((spots) => ({
     ...shiftFacts(tx, spots[0]),
     spots: spots.map((spot) => ({
@@ -21,12 +28,20 @@ export async function presentShifts(tx: Tx, caller: Caller, rows: ScheduleRows):
   }));
 }
 
-export async function loadViewer(tx: Tx, caller: Caller, rows: ScheduleRows): Promise<Viewer> {
-  const hours = rows.shifts.map(([spot]) => ({ start: spot.shiftStart, end: spot.shiftEnd }));
+export async function loadViewer(
+  tx: Tx,
+  caller: Caller,
+  rows: ScheduleRows,
+  known?: RosterCandidate,
+): Promise<Viewer> {
+  const hours = rows.shifts.map(([spot]) => shiftHoursOf(spot));
   const offersToCaller = [...rows.trades.values()].filter(
     (trade) => trade.toMemberId === caller.memberId,
   );
-  const parties = await loadParties(tx, caller, offersToCaller, hours);
+  const parties =
+    known && offersToCaller.length === 0
+      ? new Map([[known.id, known]])
+      : await loadParties(tx, caller, offersToCaller, hours);
   return { caller, candidate: partyOf(parties, caller.memberId), parties };
 }
 

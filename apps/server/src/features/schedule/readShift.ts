@@ -2,14 +2,21 @@ import { homeShiftsBeside, notFound, type Shift, type ShiftDetail } from '@rigse
 
 import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
+import type { RosterCandidate } from '../eligibility/candidates';
 import type { Caller } from '../sessions/authenticate';
 import { listSpotsDuring, listSpotsOfShifts } from '../spots/queries';
 import { presentShifts } from './presentShifts';
 import { withTrades } from './scheduleRows';
 
-export async function readShift(tx: Tx, caller: Caller, shiftId: string): Promise<Shift> {
+/** `known` spares a look-up. It is the caller as they are now, through all the shift's hours. */
+export async function readShift(
+  tx: Tx,
+  caller: Caller,
+  shiftId: string,
+  known?: RosterCandidate,
+): Promise<Shift> {
   const spots = await listSpotsOfShifts(tx, [shiftId]);
-  const [shift] = await presentShifts(tx, caller, await withTrades(tx, spots));
+  const [shift] = await presentShifts(tx, caller, await withTrades(tx, spots), known);
   if (!shift) throw new Refused(notFound('shift'));
   return shift;
 }

@@ -22,7 +22,7 @@ export type Caller = Membership & { accountId: string };
 /** The token only names a session. The database says who that is now, and what they may enter. */
 export async function authenticate(services: Services, token: string): Promise<Session> {
   const sessionId = sessionIdOf(services.sessionSecret, token);
-  const session = sessionId && (await findSession(services.db, sessionId));
+  const session = sessionId && (await findSession(services.pool, sessionId));
   const now = services.clock.now();
   if (!session || !isSignedIn(session, now)) throw new Refused(notSignedIn());
 

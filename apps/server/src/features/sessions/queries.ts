@@ -1,9 +1,10 @@
-import { type Expression, type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
+import type { Pool } from 'pg';
 
 import type { Instant, Membership } from '@rigseat/domain';
 
-import { anyOf } from '../../db/anyOf';
 import type { Db } from '../../db/connect';
+import { prepared } from '../../db/preparedStatements';
 
 /** With the version under which the department's settings are saved. */
 type MembershipRow = Membership & { setUpVersion: string };
@@ -17,42 +18,45 @@ export type Session = {
   memberships: MembershipRow[];
 };
 
-/** The departments that an account may enter. Until one is enabled, only its admins may. */
-function membershipsOf(accountId: Expression<string>): RawBuilder<MembershipRow[]> {
-  return sql`(
-    select coalesce(json_agg(membership), '[]') from (
-      select
-        members.id as member_id, department_id, role, display_name,
-        departments.name as department_name, set_up_version
-      from members
-      join departments on departments.id = members.department_id
-      where members.account_id = ${accountId} and removed_at is null and (enabled or role = 'admin')
-      order by departments.name
-    ) as membership
-  )`;
-}
+/** For a query on `accounts`: the departments that it may enter. Until one is enabled, only its admins may. */
+const MEMBERSHIPS = `to_json(array(
+  select json_build_object(
+    'memberId', members.id, 'departmentId', department_id, 'role', role, 'displayName', display_name,
+    'departmentName', departments.name, 'setUpVersion', set_up_version
+  )
+  from members
+  join departments on departments.id = members.department_id
+  where members.account_id = accounts.id and removed_at is null and (enabled or role = 'admin')
+  order by departments.name
+))`;
 
 export async function listMemberships(db: Db, accountId: string): Promise<Membership[]> {
-  const row = await db
-    .selectNoFrom(membershipsOf(sql.val(accountId)).as('memberships'))
+  const { memberships } = await db
+    .selectFrom('accounts')
+    .select(sql.raw<MembershipRow[]>(MEMBERSHIPS).as('memberships'))
+    .where('id', '=', accountId)
     .executeTakeFirstOrThrow();
-  return row.memberships;
+  return memberships;
 }
 
-function selectSessions(db: Db) {
-  return db
-    .selectFrom('sessions')
-    .innerJoin('accounts', 'accounts.id', 'sessions.accountId')
-    .select(['sessions.id', 'accountId', 'email', 'passedSecondStep', 'lastUsedAt'])
-    .select(membershipsOf(sql.ref('accounts.id')).as('memberships'));
+const sessionsWhere = (condition: string): string => `
+  select
+    sessions.id, account_id as "accountId", email, passed_second_step as "passedSecondStep",
+    last_used_at as "lastUsedAt", ${MEMBERSHIPS} as memberships
+  from sessions join accounts on accounts.id = sessions.account_id
+  where ${condition}
+`;
+const ONE_SESSION = sessionsWhere('sessions.id = $1');
+const SOME_SESSIONS = sessionsWhere('sessions.id = any($1)');
+
+export async function findSession(pool: Pool, sessionId: string): Promise<Session | undefined> {
+  const { rows } = await pool.query<Session>(prepared(ONE_SESSION, [sessionId]));
+  return rows[0];
 }
 
-export function findSession(db: Db, sessionId: string): Promise<Session | undefined> {
-  return selectSessions(db).where('sessions.id', '=', sessionId).executeTakeFirst();
-}
-
-export function listSessions(db: Db, sessionIds: string[]): Promise<Session[]> {
-  return selectSessions(db).where('sessions.id', '=', anyOf(sessionIds)).execute();
+export async function listSessions(pool: Pool, sessionIds: string[]): Promise<Session[]> {
+  const { rows } = await pool.query<Session>(prepared(SOME_SESSIONS, [sessionIds]));
+  return rows;
 }
 
 export async function insertSession(

@@ -34,7 +34,7 @@ export async function cancelShift(
     shiftId: spot.shiftId,
     line: describeSpot(spot, timezone),
   }));
-  await sendShiftNews(tx, 'cancelled', news, reason);
+  sendShiftNews(tx, 'cancelled', news, reason);
   recordHistory(tx, {
     actorId: caller.memberId,
     summary: `Cancelled the shift ${describeShift(chosen, timezone)}${andLater(shifts)}`,

@@ -8,12 +8,12 @@ import { sendAlerts } from '../alerts/sendAlerts';
 export type ShiftNews = { memberId: string | null; shiftId: string; line: string };
 
 /** One alert a person, however many of their shifts it is about. */
-export async function sendShiftNews(
+export function sendShiftNews(
   tx: Tx,
   event: 'changed' | 'cancelled',
   news: ShiftNews[],
   reason?: string,
-): Promise<void> {
+): void {
   const alerts = [...groupBy(news, ({ memberId }) => memberId)].flatMap(([memberId, own]) => {
     if (memberId === null) return [];
     const count = new Set(own.map(({ shiftId }) => shiftId)).size;
@@ -26,5 +26,5 @@ export async function sendShiftNews(
       shiftId: own[0].shiftId,
     };
   });
-  await sendAlerts(tx, alerts);
+  sendAlerts(tx, alerts);
 }

@@ -26,7 +26,7 @@ export async function tellThoseAffected(tx: Tx, changes: SpotChange[]): Promise<
     const memberIds = [before.assigneeId, takers.get(before.id) ?? null];
     return memberIds.map((memberId) => ({ memberId, shiftId: before.shiftId, line }));
   });
-  await sendShiftNews(tx, 'changed', news);
+  sendShiftNews(tx, 'changed', news);
 }
 
 // Without its last day, 24 hours from 07:00 would read the same as 48.

@@ -2,18 +2,18 @@ import type { Tx } from '../../db/transaction';
 import { announceFilled } from '../help/announceFilled';
 import { announceWithdrawn } from '../help/announceWithdrawn';
 import { lapseTradesOn } from '../trades/lapseTrades';
-import { updateAssignees } from './queries';
+import { type SpotRow, updateAssignees } from './queries';
 
 export type AssigneeChange = {
-  spot: { id: string; assigneeId: string | null };
+  spot: Pick<SpotRow, 'id' | 'assigneeId' | 'hasNoHelpRequest'>;
   /** Null empties the spot. */
   memberId: string | null;
   isOwnSignUp?: boolean;
 };
 
 /**
- * The one way that a spot changes hands. The caller has locked the people and the spots, has
- * checked eligibility, and tells those who come and go.
+ * The one way that a spot changes hands outside a trade. The caller has locked the people and the
+ * spots, has checked eligibility, and tells those who come and go.
  */
 export async function changeAssignees(tx: Tx, changes: AssigneeChange[]): Promise<void> {
   const vacatedSpots = changes.map(({ spot }) => spot).filter((spot) => spot.assigneeId !== null);
@@ -32,8 +32,9 @@ export async function changeAssignees(tx: Tx, changes: AssigneeChange[]): Promis
   );
 
   const filled = changes.filter(({ spot, memberId }) => spot.assigneeId === null && memberId);
+  const maybeAskedFor = filled.map(({ spot }) => spot).filter((spot) => !spot.hasNoHelpRequest);
   await announceFilled(
     tx,
-    filled.map(({ spot }) => spot.id),
+    maybeAskedFor.map(({ id }) => id),
   );
 }

@@ -1,13 +1,15 @@
-import { type RawBuilder, type Selectable, sql } from 'kysely';
+import type { Selectable } from 'kysely';
 
 import { addTime, DAY, type Hours, type Instant, LIMITS, notFound } from '@rigseat/domain';
 
-import { anyOf } from '../../db/anyOf';
 import type { ScheduledSpots } from '../../db/tables';
 import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
 
-export type SpotRow = Selectable<ScheduledSpots>;
+export type SpotRow = Selectable<ScheduledSpots> & {
+  /** Only `getSpot` reads it. It spares the look for requests to close when the spot is filled. */
+  hasNoHelpRequest?: boolean;
+};
 
 /** With a day for clock changes. It gives a search by time a second bound, for the index. */
 export const LONGEST_SHIFT = (LIMITS.shiftDays + 1) * DAY;
@@ -18,63 +20,72 @@ export function lockPeopleThenSpots(
   memberIds: (string | null)[],
   spotIds: (string | null)[],
 ): void {
-  tx.send(sql`select lock_people_then_spots(${memberIds}, ${spotIds})`);
+  tx.send('select lock_people_then_spots($1, $2)', [memberIds, spotIds]);
 }
 
-function selectSpots(tx: Tx) {
-  return tx.db
-    .selectFrom('scheduledSpots')
-    .selectAll()
-    .orderBy(sql`shift_start, is_home_shift, station, shift_id, position, start`);
-}
+const SPOT_COLUMNS = `
+  id, seat_id as "seatId", position, label, required_quals as "requiredQuals", required, start, "end",
+  assignee_id as "assigneeId", assignee_name as "assigneeName", signed_up_at as "signedUpAt", flag,
+  shift_id as "shiftId", shift_name as "shiftName", shift_start as "shiftStart", shift_end as "shiftEnd",
+  is_home_shift as "isHomeShift", station, clocked_in_at as "clockedInAt", ended_at as "endedAt",
+  has_report as "hasReport", has_live_trade as "hasLiveTrade"
+`;
+
+const ONE_SPOT = `
+  select ${SPOT_COLUMNS},
+    not exists (select from help_requests where seat_id = spot.seat_id) as "hasNoHelpRequest"
+  from scheduled_spots as spot where id = $1
+`;
 
 export async function getSpot(tx: Tx, spotId: string): Promise<SpotRow> {
-  const spot = await selectSpots(tx).where('id', '=', spotId).executeTakeFirst();
+  const [spot] = await tx.query<SpotRow>(ONE_SPOT, [spotId]);
   if (!spot) throw new Refused(notFound('spot'));
   return spot;
 }
 
+const spotsWhere = (condition: string): string => `
+  select ${SPOT_COLUMNS} from scheduled_spots where ${condition}
+  order by shift_start, is_home_shift, station, shift_id, position, start
+`;
+
 export function listSpotsOfShifts(tx: Tx, shiftIds: string[]): Promise<SpotRow[]> {
-  return selectSpots(tx).where('shiftId', '=', anyOf(shiftIds)).execute();
+  return tx.query(spotsWhere('shift_id = any($1)'), [shiftIds]);
 }
 
-/** For a query on `scheduled_spots`: the spot's shift overlaps these hours. */
-export function isShiftDuring({ start, end }: Hours): RawBuilder<boolean> {
-  const earliestStart = addTime(start, -LONGEST_SHIFT);
-  return sql`shift_start > ${earliestStart} and shift_start < ${end} and shift_end > ${start}`;
+/** For a query on `scheduled_spots` whose values start with `boundsOf(hours)`: the spot's shift overlaps them. */
+export const IS_SHIFT_DURING = 'shift_end > $1 and shift_start < $2 and shift_start > $3';
+
+export function boundsOf({ start, end }: Hours): Instant[] {
+  return [start, end, addTime(start, -LONGEST_SHIFT)];
 }
 
 /** Every spot of the shifts that overlap `hours`. */
 export function listSpotsDuring(tx: Tx, hours: Hours, station?: string): Promise<SpotRow[]> {
-  const during = selectSpots(tx).where(isShiftDuring(hours));
-  return (station ? during.where('station', '=', station) : during).execute();
+  return station
+    ? tx.query(spotsWhere(`${IS_SHIFT_DURING} and station = $4`), [...boundsOf(hours), station])
+    : tx.query(spotsWhere(IS_SHIFT_DURING), boundsOf(hours));
 }
 
 /** Of the shifts that overlap `hours`, the spots that are flagged, or required and empty. */
 export function listGapSpotsDuring(tx: Tx, hours: Hours): Promise<SpotRow[]> {
-  return selectSpots(tx)
-    .where(isShiftDuring(hours))
-    .where(sql<boolean>`(flag is not null or (required and assignee_id is null))`)
-    .execute();
+  const isGap = '(flag is not null or (required and assignee_id is null))';
+  return tx.query(spotsWhere(`${IS_SHIFT_DURING} and ${isGap}`), boundsOf(hours));
 }
 
 /** The spots that these members hold and that have not ended. */
 export function listSpotsHeldBy(tx: Tx, memberIds: string[]): Promise<SpotRow[]> {
-  return selectSpots(tx)
-    .where('assigneeId', '=', anyOf(memberIds))
-    .where('end', '>', tx.now)
-    .execute();
+  return tx.query(spotsWhere('assignee_id = any($1) and "end" > $2'), [memberIds, tx.now]);
 }
 
-type NewAssignee = { spotId: string; memberId: string | null; signedUpAt: Instant | null };
+type NewAssignee = { spotId: string; memberId: string | null; signedUpAt?: Instant | null };
 
 export function updateAssignees(tx: Tx, assignees: NewAssignee[]): void {
-  tx.send(sql`
-    update spots set assignee_id = next."memberId", signed_up_at = next."signedUpAt", flag = null
-    from json_to_recordset(${JSON.stringify(assignees)})
-      as next ("spotId" uuid, "memberId" uuid, "signedUpAt" timestamptz)
-    where spots.id = next."spotId" and spots.id = any(${assignees.map(({ spotId }) => spotId)})
-  `);
+  tx.send(
+    `update spots set assignee_id = next."memberId", signed_up_at = next."signedUpAt", flag = null
+    from json_to_recordset($1) as next ("spotId" uuid, "memberId" uuid, "signedUpAt" timestamptz)
+    where spots.id = next."spotId" and spots.id = any($2)`,
+    [JSON.stringify(assignees), assignees.map(({ spotId }) => spotId)],
+  );
 }
 
 function selectSpotsOf(tx: Tx, memberId: string) {

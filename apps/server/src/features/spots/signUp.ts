@@ -10,6 +10,7 @@ import { readShift } from '../schedule/readShift';
 import type { Caller } from '../sessions/authenticate';
 import { changeAssignees } from './changeAssignees';
 import { lockPeopleThenSpots } from './queries';
+import { shiftHoursOf } from './shiftHoursOf';
 
 export async function signUp(tx: Tx, caller: Caller, spotId: string, part: Part): Promise<Shift> {
   lockPeopleThenSpots(tx, [caller.memberId], [spotId]);
@@ -17,7 +18,7 @@ export async function signUp(tx: Tx, caller: Caller, spotId: string, part: Part)
   const isRepeat = spot.assigneeId === caller.memberId;
   if (isRepeat) return readShift(tx, caller, spot.shiftId);
 
-  const candidate = await loadCandidate(tx, wanted, caller.memberId);
+  const candidate = await loadCandidate(tx, shiftHoursOf(spot), caller.memberId);
   // On a shift that is under way, this can be less than was asked for.
   const taken = hoursToTake(wanted, candidate, tx.now);
   const refusal =
@@ -30,5 +31,6 @@ export async function signUp(tx: Tx, caller: Caller, spotId: string, part: Part)
     actorId: caller.memberId,
     summary: `Signed up for ${describeSpot(taken, tx.department.timezone)}`,
   });
-  return readShift(tx, caller, spot.shiftId);
+  const holder = { ...candidate, heldSpots: [...candidate.heldSpots, taken] };
+  return readShift(tx, caller, spot.shiftId, holder);
 }

@@ -15,17 +15,13 @@ type OfficersChange = {
 };
 
 /** Keeps who did it and why, and tells the member unless they did it themselves. */
-export async function announceChange(
-  tx: Tx,
-  officer: Caller,
-  change: OfficersChange,
-): Promise<void> {
+export function announceChange(tx: Tx, officer: Caller, change: OfficersChange): void {
   const { memberId, spot, summary, title, details, reason } = change;
   recordHistory(tx, { actorId: officer.memberId, summary: `${summary}: ${details}`, reason });
   if (memberId === officer.memberId) return;
 
   const body = `${details}. By ${officer.displayName}${reason ? `: “${reason}”` : '.'}`;
-  await sendAlerts(tx, [
+  sendAlerts(tx, [
     { memberId, type: 'scheduleChange', title, body, shiftId: spot.shiftId, spotId: spot.id },
   ]);
 }

@@ -41,7 +41,7 @@ export async function assignMember(
 
   await shrinkSpot(tx, spot, taken);
   await changeAssignees(tx, [{ spot, memberId }]);
-  await announceChange(tx, caller, {
+  announceChange(tx, caller, {
     memberId,
     spot,
     summary: `Assigned ${candidate.displayName}${overrideNote}`,

@@ -45,7 +45,7 @@ export async function correctTimes(
     ...describeChange(tx, 'clock-in', spot.clockedInAt, clockInAt),
     ...describeChange(tx, 'end', spot.endedAt, endAt),
   ];
-  await announceChange(tx, caller, {
+  announceChange(tx, caller, {
     memberId: spot.assigneeId,
     spot,
     summary: `Corrected ${spot.assigneeName}’s times`,

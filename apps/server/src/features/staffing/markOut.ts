@@ -27,7 +27,7 @@ export async function markOut(
 
   const opened = await vacateHours(tx, spot, remainderOf(spot, tx.now));
   await insertAbsence(tx, spot.assigneeId, opened);
-  await announceChange(tx, caller, {
+  announceChange(tx, caller, {
     memberId: spot.assigneeId,
     spot: opened,
     summary: `Marked ${spot.assigneeName} out`,

@@ -62,7 +62,7 @@ export async function moveInto(
   await carryClockIn(tx, memberId, from, to);
 
   const { timezone } = tx.department;
-  await announceChange(tx, caller, {
+  announceChange(tx, caller, {
     memberId,
     spot: to,
     summary: `Moved ${candidate.displayName}${overrideNote}`,

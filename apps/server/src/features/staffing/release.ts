@@ -43,7 +43,7 @@ export async function release(
   const parts = await joinParts(tx, spot);
   const opened = parts.find((part) => part.end > vacated.start) ?? vacated;
 
-  await announceChange(tx, caller, {
+  announceChange(tx, caller, {
     memberId: spot.assigneeId,
     spot: opened,
     summary: isOwn ? 'Withdrew' : `Released ${spot.assigneeName}`,

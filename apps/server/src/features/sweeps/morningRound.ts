@@ -39,5 +39,5 @@ export async function sendMorningRound(tx: Tx): Promise<void> {
     ...alert,
     title: `${alert.title} in the next ${DIGEST_DAYS} days`,
   }));
-  await sendAlerts(tx, [...digests, ...(await wordExpiries(tx))], PRIORITY.bulk);
+  sendAlerts(tx, [...digests, ...(await wordExpiries(tx))], PRIORITY.bulk);
 }

@@ -23,14 +23,7 @@ export async function announceStep(
 ): Promise<void> {
   const title = stepTitle(step, trade);
   const description = describeTrade(trade, tx.department.timezone);
-  insertTradeEvent(tx, {
-    tradeId: trade.id,
-    step,
-    at: tx.now,
-    actorId,
-    pickerId: trade.toMemberId,
-    reason,
-  });
+  insertTradeEvent(tx, trade, { step, actorId, reason });
   recordHistory(tx, { actorId, summary: `${title}: ${description}`, reason });
 
   const deciders = step === 'pickedUp' ? decidersOf(trade, await listOfficerIds(tx)) : [];
@@ -46,5 +39,5 @@ export async function announceStep(
       shiftId: trade.spot.shiftId,
       spotId: trade.spotId,
     }));
-  await sendAlerts(tx, alerts);
+  sendAlerts(tx, alerts);
 }

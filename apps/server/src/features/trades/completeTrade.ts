@@ -1,6 +1,6 @@
 import type { Tx } from '../../db/transaction';
 import type { Caller } from '../sessions/authenticate';
-import { changeAssignees } from '../spots/changeAssignees';
+import { updateAssignees } from '../spots/queries';
 import type { TradeRow } from './queries';
 import { takeStep } from './takeStep';
 
@@ -10,10 +10,11 @@ export async function completeTrade(
   trade: TradeRow,
   step: 'completed' | 'approved',
 ): Promise<void> {
-  // The step comes first, because a spot that changes hands cancels any trade that is still live.
   await takeStep(tx, caller, trade, step);
 
-  const changes = [{ spot: trade.spot, memberId: trade.toMemberId }];
-  if (trade.returnSpot) changes.push({ spot: trade.returnSpot, memberId: trade.fromMemberId });
-  await changeAssignees(tx, changes);
+  // The spots stay filled and are in no other live trade, so nothing else follows from this.
+  const assignees = [{ spotId: trade.spotId, memberId: trade.toMemberId }];
+  if (trade.returnSpotId)
+    assignees.push({ spotId: trade.returnSpotId, memberId: trade.fromMemberId });
+  updateAssignees(tx, assignees);
 }

@@ -1,6 +1,6 @@
 import type { Tx } from '../../db/transaction';
 import { announceStep } from './announceStep';
-import { listLiveTradesOn, type TradeRow, updateLiveTrade } from './queries';
+import { cancelLiveTrade, listLiveTradesOn, type TradeRow } from './queries';
 
 export async function lapseTrade(
   tx: Tx,
@@ -9,7 +9,7 @@ export async function lapseTrade(
   alreadyTold: (string | null)[] = [],
 ): Promise<void> {
   // A swap can lapse from either of its spots at once, and only the first to arrive says so.
-  const wasLive = await updateLiveTrade(tx, { ...trade, state: 'cancelled' });
+  const wasLive = await cancelLiveTrade(tx, trade.id);
   if (wasLive)
     await announceStep(tx, trade, { step: 'lapsed', actorId: null, reason, alreadyTold });
 }

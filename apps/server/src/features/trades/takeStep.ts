@@ -20,6 +20,6 @@ export async function takeStep(
 
   const isOpenToAll = state === 'offered' && !trade.isToOnePerson;
   const toMemberId = isOpenToAll ? null : trade.toMemberId;
-  await updateLiveTrade(tx, { ...trade, state, toMemberId, declineReason: reason ?? null });
+  updateLiveTrade(tx, { ...trade, state, toMemberId, declineReason: reason ?? null });
   await announceStep(tx, trade, { step, actorId: caller.memberId, reason });
 }

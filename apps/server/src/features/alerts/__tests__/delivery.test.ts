@@ -4,6 +4,7 @@ import { aDepartment, alertsOf, world } from '../../../../test/harness';
 import { ALL_ON, countSentTo } from '../../../../test/sent';
 import { inDepartment } from '../../../db/transaction';
 import { mailAlerts } from '../deliver';
+import { emptyOutbox } from '../queries';
 import { sendAlerts } from '../sendAlerts';
 
 const tomorrow = { start: '2027-06-02 07:00', end: '2027-06-02 19:00' };
@@ -79,11 +80,12 @@ test('a help request reaches a member who has not joined yet by mail', async () 
 
 test('a help request is one push job, and a mail job for each recipient', async () => {
   const { askForHelp } = await aCrew();
-
   await askForHelp();
 
+  await emptyOutbox(world.services.db);
+
   const { rows } = await world.services.pool.query(
-    'select task_identifier as task from graphile_worker.jobs order by id',
+    "select task_identifier as task from graphile_worker.jobs where task_identifier like '%Alerts'",
   );
   expect(rows.map(({ task }) => task).sort()).toEqual(['mailAlerts', 'mailAlerts', 'pushAlerts']);
 });
@@ -91,9 +93,7 @@ test('a help request is one push job, and a mail job for each recipient', async 
 test('a change that is rolled back sends nothing', async () => {
   const { member } = await aCrew();
   const change = inDepartment(world.services, member, async (tx) => {
-    await sendAlerts(tx, [
-      { memberId: member.id, type: 'scheduleChange', title: 'Moved', body: '' },
-    ]);
+    sendAlerts(tx, [{ memberId: member.id, type: 'scheduleChange', title: 'Moved', body: '' }]);
     throw new Error('Refused after all');
   });
   await expect(change).rejects.toThrow('Refused after all');

@@ -60,7 +60,7 @@ test('two workers that have both found a reminder due send it once', async () =>
     inDepartment(world.services, member, async (tx) => {
       const [{ alert }] = await planReminders(tx, [member.id]);
       lockPeopleThenSpots(tx, [], [spot.id]);
-      await sendAlerts(tx, [alert]);
+      sendAlerts(tx, [alert]);
     });
 
   await race([spot], [worker, worker]);
