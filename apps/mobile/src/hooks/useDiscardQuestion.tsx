@@ -1,7 +1,8 @@
-import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
 
-import { ConfirmDialog } from '@/components/molecules';
+import { DiscardDialog } from '@/components/molecules';
+import { useStoreDispatch } from '@/store';
+import { sheetTextGone, sheetTextTyped } from '@/store/slices/notifications';
 
 type DiscardQuestion = {
   /** Leaves at once when nothing would be lost, and otherwise asks first. */
@@ -9,25 +10,22 @@ type DiscardQuestion = {
   dialog: ReactNode;
 };
 
+/** Guards a sheet's typed text. While there is any, a tapped notification asks too. */
 export function useDiscardQuestion(hasTyped: boolean): DiscardQuestion {
+  const dispatch = useStoreDispatch();
   const [asked, setAsked] = useState<{ leave: () => void } | null>(null);
 
+  useEffect(() => {
+    if (!hasTyped) return;
+    dispatch(sheetTextTyped());
+    return () => void dispatch(sheetTextGone());
+  }, [dispatch, hasTyped]);
+
   function askBefore(leave: () => void): void {
-    if (!hasTyped) return leave();
-    Keyboard.dismiss();
-    setAsked({ leave });
+    if (hasTyped) setAsked({ leave });
+    else leave();
   }
 
-  const dialog = asked && (
-    <ConfirmDialog
-      cancelLabel="Keep editing"
-      confirmLabel="Discard"
-      destructive
-      message="It has not been sent."
-      onCancel={() => setAsked(null)}
-      onConfirm={asked.leave}
-      title="Discard what you typed?"
-    />
-  );
+  const dialog = asked && <DiscardDialog onDiscard={asked.leave} onKeep={() => setAsked(null)} />;
   return { askBefore, dialog };
 }

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
-import { PermissionPrompt } from '@/components/organisms';
+import { HeldTapDialog, PermissionPrompt } from '@/components/organisms';
 import { OverlayHost } from '@/context/OverlayContext';
 import { useFollowTap } from '@/hooks/notifications/useNotificationTaps';
 import { FiledReportScreen } from '@/screens/Reports/FiledReport';
@@ -34,6 +34,7 @@ export function SignedInStack(): ReactNode {
         <Stack.Screen component={GapsScreen} name="Gaps" />
       </Stack.Navigator>
       <PermissionPrompt />
+      <HeldTapDialog />
     </OverlayHost>
   );
 }

@@ -7,6 +7,7 @@ export * from './ConfirmDialog';
 export * from './DateBlock';
 export * from './DateTimeField';
 export * from './DayCell';
+export * from './DiscardDialog';
 export * from './ErrorState';
 export * from './FilterChip';
 export * from './FormField';

@@ -18,6 +18,7 @@ export * from './DraftTrouble';
 export * from './EmptyDay';
 export * from './GapsLink';
 export * from './GiveawayCard';
+export * from './HeldTapDialog';
 export * from './HomeShiftCard';
 export * from './HoursCard';
 export * from './MemberCard';

@@ -1,14 +1,21 @@
 import { StackActions } from '@react-navigation/native';
+import type { Dispatch } from '@reduxjs/toolkit';
 import { useEffect } from 'react';
 
 import { useDepartment } from '@/context/DepartmentContext';
 import { useServices } from '@/context/ServicesContext';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
+import type { NotificationTarget } from '@/services/types';
 import { useStoreDispatch, useStoreSelector, useWholeStore } from '@/store';
-import { notificationTapped, tapFollowed } from '@/store/slices/notifications';
+import { notificationTapped, tapDropped, tapFollowed, tapHeld } from '@/store/slices/notifications';
 import { departmentChosen } from '@/store/slices/session';
 
 /** Enters the tapped notification's department. The tap waits in the store for that one's screens. */
+function acceptTap(dispatch: Dispatch, target: NotificationTarget): void {
+  dispatch(departmentChosen(target.departmentId));
+  dispatch(notificationTapped(target));
+}
+
 export function useNotificationTaps(): void {
   const { notifications } = useServices();
   const store = useWholeStore();
@@ -18,10 +25,26 @@ export function useNotificationTaps(): void {
       const memberships = store.getState().session.account?.memberships ?? [];
       if (!memberships.some(({ departmentId }) => departmentId === target.departmentId)) return;
 
-      store.dispatch(departmentChosen(target.departmentId));
-      store.dispatch(notificationTapped(target));
+      const wouldLoseText = store.getState().notifications.sheetsWithText > 0;
+      if (wouldLoseText) store.dispatch(tapHeld(target));
+      else acceptTap(store.dispatch, target);
     });
   }, [notifications, store]);
+}
+
+/** The two answers to a tap that waits because of typed text, or null when none waits. */
+export function useHeldTap(): { accept: () => void; drop: () => void } | null {
+  const dispatch = useStoreDispatch();
+  const target = useStoreSelector((state) => state.notifications.heldTap);
+  const wouldLoseText = useStoreSelector((state) => state.notifications.sheetsWithText > 0);
+
+  // Text that was on its way to the server may arrive before the member answers.
+  useEffect(() => {
+    if (target && !wouldLoseText) acceptTap(dispatch, target);
+  }, [dispatch, target, wouldLoseText]);
+
+  if (!target) return null;
+  return { accept: () => acceptTap(dispatch, target), drop: () => dispatch(tapDropped()) };
 }
 
 /**

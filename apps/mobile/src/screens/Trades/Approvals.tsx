@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { type ReactNode, useState } from 'react';
 
@@ -9,6 +10,7 @@ import { useApprovals } from '@/hooks/trades/useTradeLists';
 
 export function ApprovalsScreen(): ReactNode {
   const query = useApprovals();
+  const isFocused = useIsFocused();
   // Each holds the trade as it was tapped, so that a decision names the picker whom the officer saw.
   const [approving, setApproving] = useState<PendingTrade | null>(null);
   const [declining, setDeclining] = useState<PendingTrade | null>(null);
@@ -36,8 +38,13 @@ export function ApprovalsScreen(): ReactNode {
         )}
         skeletonHeights={[190, 190]}
       />
-      {approving && <ApproveDialog onClose={() => setApproving(null)} trade={approving} />}
-      {declining && <DeclineSheet onClose={() => setDeclining(null)} trade={declining} />}
+      {/* These are drawn over every screen, and a notification can open another. */}
+      {approving && isFocused && (
+        <ApproveDialog onClose={() => setApproving(null)} trade={approving} />
+      )}
+      {declining && isFocused && (
+        <DeclineSheet onClose={() => setDeclining(null)} trade={declining} />
+      )}
     </StackScreen>
   );
 }
