@@ -9,6 +9,8 @@ export const queryKeys = {
   stations: ['schedule', 'stations'],
   months: ['schedule', 'month'],
   month: (month: string, station: string | null) => ['schedule', 'month', month, station] as const,
+  ownShiftsAt: (month: string, station: string) =>
+    ['schedule', 'month', month, station, 'own'] as const,
   shifts: ['schedule', 'shift'],
   shift: (shiftId: string) => ['schedule', 'shift', shiftId] as const,
   upcomingShifts: ['schedule', 'upcomingShifts'],

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
 import { useMyShiftsPrefetch } from '@/hooks/duty/useMyShiftsPrefetch';
+import { useOwnShiftsElsewhere } from '@/hooks/duty/useOwnShiftsElsewhere';
 import { useReportOutbox } from '@/hooks/reports/useReportOutbox';
 import { useTabCounts } from '@/hooks/useTabCounts';
 import { AlertsScreen } from '@/screens/Root/Alerts';
@@ -18,6 +19,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 export function Tabs(): ReactNode {
   const counts = useTabCounts();
   useMyShiftsPrefetch();
+  useOwnShiftsElsewhere();
   useReportOutbox();
 
   return (

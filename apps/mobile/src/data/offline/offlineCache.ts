@@ -2,15 +2,12 @@ import { partialMatchKey, type QueryClient, type QueryKey } from '@tanstack/reac
 import { z } from 'zod';
 
 import type { Storage, Unsubscribe } from '@/services/types';
-import { addMonths } from '@rigseat/domain';
 
 import { queryKeys } from '../queryKeys';
 import { createRowStore, removeFolder } from './rowStore';
-import { findSavedSchema } from './savedQueries';
+import { findSavedSchema, isSavedMonth } from './savedQueries';
 
 const FOLDER = 'cache';
-const MONTHS_BACK = 1;
-const MONTHS_AHEAD = 3;
 
 const rowSchema = z.object({
   queryKey: z.array(z.unknown()),
@@ -25,6 +22,13 @@ function firstPageOnly(data: unknown): unknown {
   return paged
     ? { pages: paged.pages.slice(0, 1), pageParams: paged.pageParams.slice(0, 1) }
     : data;
+}
+
+/** A whole month has one row, whatever its station. The member's own shifts have one per station. */
+function rowNameOf(queryKey: QueryKey): string {
+  const parts = queryKey[4] === 'own' ? queryKey : queryKey.slice(0, 3);
+  // A station's name may hold a slash.
+  return encodeURIComponent(parts.join('.'));
 }
 
 type Options = {
@@ -49,11 +53,7 @@ export function createOfflineCache(options: Options): OfflineCache {
   function isWorthKeeping(queryKey: QueryKey): boolean {
     if (!partialMatchKey(queryKey, queryKeys.months))
       return findSavedSchema(queryKey) !== undefined;
-    const month = String(queryKey[queryKeys.months.length]);
-    const thisMonth = readThisMonth();
-    return (
-      addMonths(thisMonth, -MONTHS_BACK) <= month && month <= addMonths(thisMonth, MONTHS_AHEAD)
-    );
+    return isSavedMonth(String(queryKey[queryKeys.months.length]), readThisMonth());
   }
 
   async function restoreRow(name: string): Promise<void> {
@@ -81,8 +81,7 @@ export function createOfflineCache(options: Options): OfflineCache {
         const { queryKey, state } = event.query;
         if (!isWorthKeeping(queryKey)) return;
 
-        // The name leaves out a month's station, so that a month has one row.
-        const name = queryKey.slice(0, 3).join('.');
+        const name = rowNameOf(queryKey);
         const row = { queryKey, updatedAt: state.dataUpdatedAt, data: firstPageOnly(state.data) };
         lastWrite = lastWrite
           .then(() => (isStopped ? undefined : rows.write(name, JSON.stringify(row))))

@@ -2,6 +2,7 @@ import { partialMatchKey, type QueryKey } from '@tanstack/react-query';
 import type { z } from 'zod';
 
 import {
+  addMonths,
   alertPageSchema,
   assignmentListSchema,
   assignmentPageSchema,
@@ -18,6 +19,9 @@ import {
 
 import { pagesOf } from '../paging';
 import { queryKeys } from '../queryKeys';
+
+const MONTHS_BACK = 1;
+const MONTHS_AHEAD = 3;
 
 /** The queries that stay readable after a restart, each with the shape that it must come back in. */
 const savedQueries: { key: QueryKey; schema: z.ZodType }[] = [
@@ -39,4 +43,8 @@ const savedQueries: { key: QueryKey; schema: z.ZodType }[] = [
 
 export function findSavedSchema(queryKey: QueryKey): z.ZodType | undefined {
   return savedQueries.find(({ key }) => partialMatchKey(queryKey, key))?.schema;
+}
+
+export function isSavedMonth(month: string, thisMonth: string): boolean {
+  return addMonths(thisMonth, -MONTHS_BACK) <= month && month <= addMonths(thisMonth, MONTHS_AHEAD);
 }

@@ -18,6 +18,8 @@ export type StationFilter = {
    * are fetched together, so that switching between them is instant and works offline.
    */
   fetchedStation: string | null | undefined;
+  /** Too many to fetch together unasked. */
+  hasMany: boolean;
   /** All of many stations run to megabytes a month. */
   isHeavy: boolean;
   choose: (station: string | null) => void;
@@ -47,6 +49,7 @@ export function useStationFilter(): StationFilter {
     stations,
     station,
     fetchedStation: data || isFetched ? fetchedStation : undefined,
+    hasMany,
     isHeavy: hasMany && station === null,
     choose(chosen) {
       dispatch(stationChosen({ departmentId, station: chosen }));
