@@ -9,15 +9,16 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { CrashBoundary } from './providers/CrashBoundary';
 import { StoreProvider } from './providers/StoreProvider';
 import type { Services } from './services/types';
+import type { Store } from './store';
 
-type Props = { services: Services };
+type Props = { services: Services; store: Store };
 
-export function App({ services }: Props): ReactNode {
+export function App({ services, store }: Props): ReactNode {
   return (
     <ServicesContext value={services}>
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <StoreProvider>
+          <StoreProvider store={store}>
             <AppThemeProvider>
               <CrashBoundary>
                 <RootNavigator />

@@ -5,18 +5,21 @@ import { App } from '@/App';
 import { resumeBackgroundSync, syncInBackground } from '@/initializers/syncInBackground';
 import { registerClosedAppTask } from '@/services/backgroundFetchSync';
 import type { Services } from '@/services/types';
+import { openStore } from '@/store';
 
 import { name } from '../app.json';
 
 /** Tells the phone what to run: the screens, and the sync that needs none. */
 export function registerApp(services: Services): void {
-  registerClosedAppTask(() => syncInBackground(services));
+  const store = openStore(services.storage);
+
+  registerClosedAppTask(() => syncInBackground(services, store));
   // When iOS launches the app for a fetch, no window is laid out, and so no screen may mount.
-  if (Platform.OS === 'ios') void resumeBackgroundSync(services);
+  if (Platform.OS === 'ios') void resumeBackgroundSync(services, store);
 
   AppRegistry.registerComponent(name, () => () => (
     <ErrorBoundary fallback={null} onError={crash}>
-      <App services={services} />
+      <App services={services} store={store} />
     </ErrorBoundary>
   ));
 }

@@ -3,6 +3,7 @@ import './screenSetup';
 import { cleanupAsync, render } from '@testing-library/react-native';
 
 import { App } from '@/App';
+import { syncInBackground } from '@/initializers/syncInBackground';
 import { openStore } from '@/store';
 import { departmentChosen, signedIn } from '@/store/slices/session';
 
@@ -46,8 +47,10 @@ export async function aPhone(member) {
     /** A cold start: only what the phone has stored carries over. */
     start() {
       phone.screen?.unmount();
-      phone.screen = render(<App services={services} />);
+      phone.screen = render(<App services={services} store={openStore(services.storage)} />);
     },
+    /** A cold start for a background fetch, with no screens. */
+    wakeClosedApp: () => syncInBackground(services, openStore(services.storage)),
   };
   return phone;
 }
@@ -67,11 +70,11 @@ export function letTimePass(milliseconds) {
 }
 
 async function rememberSession({ storage, tokenStore }, member) {
-  const { store, persistor } = openStore(storage);
+  const store = openStore(storage);
   const account = await member.get('/me');
 
   store.dispatch(signedIn({ token: member.token, account }));
   store.dispatch(departmentChosen(member.departmentId));
-  await persistor.flush();
+  await store.persistor.flush();
   await tokenStore.save(member.token);
 }

@@ -4,6 +4,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '@/App';
 import { createSocketPushGateway } from '@/services/socketPushGateway';
 import type { NotificationPermission, Services } from '@/services/types';
+import { openStore } from '@/store';
 
 import { createFakeBackgroundSync } from '../standIns/fakeBackgroundSync';
 import { createFakeNotifications } from '../standIns/fakeNotifications';
@@ -30,4 +31,4 @@ const services: Services = {
 };
 
 const root = document.querySelector('#root');
-if (root) createRoot(root).render(<App services={services} />);
+if (root) createRoot(root).render(<App services={services} store={openStore(services.storage)} />);

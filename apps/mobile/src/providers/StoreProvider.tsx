@@ -1,17 +1,16 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 
 import { useServices } from '@/context/ServicesContext';
-import { openStore } from '@/store';
+import type { Store } from '@/store';
 import { tokenRead } from '@/store/slices/session';
 
-type Props = { children: ReactNode };
+type Props = { store: Store; children: ReactNode };
 
 /** Draws nothing until it knows who is signed in, so that Sign-in never flashes past. */
-export function StoreProvider({ children }: Props): ReactNode {
-  const { storage, tokenStore } = useServices();
-  const [{ store, persistor }] = useState(() => openStore(storage));
+export function StoreProvider({ store, children }: Props): ReactNode {
+  const { tokenStore } = useServices();
 
   async function readToken(): Promise<void> {
     store.dispatch(tokenRead(await tokenStore.read()));
@@ -19,7 +18,7 @@ export function StoreProvider({ children }: Props): ReactNode {
 
   return (
     <Provider store={store}>
-      <PersistGate onBeforeLift={readToken} persistor={persistor}>
+      <PersistGate onBeforeLift={readToken} persistor={store.persistor}>
         {children}
       </PersistGate>
     </Provider>

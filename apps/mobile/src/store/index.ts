@@ -28,12 +28,28 @@ function buildStore(storage: Storage, draftStorage: Storage) {
   });
 }
 
-type Store = ReturnType<typeof buildStore>;
+type BareStore = ReturnType<typeof buildStore>;
+export type Store = BareStore & { persistor: Persistor };
 
-export function openStore(storage: Storage): { store: Store; persistor: Persistor } {
+/** Open one for the screens and the background fetch together. Two would write over each other. */
+export function openStore(storage: Storage): Store {
   const draftStorage = watchedStorage(storage, (isSaved) => store.dispatch(draftsWritten(isSaved)));
-  const store: Store = buildStore(storage, draftStorage);
-  return { store, persistor: persistStore(store) };
+  const store: BareStore = buildStore(storage, draftStorage);
+  return { ...store, persistor: persistStore(store) };
+}
+
+/** Resolves once the store holds what was saved. */
+export function whenRestored({ persistor }: Store): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = persistor.subscribe(check);
+    check();
+
+    function check(): void {
+      if (!persistor.getState().bootstrapped) return;
+      unsubscribe();
+      resolve();
+    }
+  });
 }
 
 export const useStoreDispatch = useDispatch.withTypes<Store['dispatch']>();

@@ -58,6 +58,8 @@ export async function createNetwork(serverUrl) {
     goOnline: () => setConnected(true),
     /** Calls fail although the phone still shows a signal. */
     loseServer: () => (reachesServer = false),
+    /** Calls work again, but the app is not told, as when it is suspended. */
+    regainServer: () => (reachesServer = true),
     /** The server acts on the next such call, but the phone never hears back. Resolves then. */
     loseNextAnswer: (call) => new Promise((resolve) => answersToLose.set(call, resolve)),
     /** The next such call gets a 502, as from a proxy whose server has died. */

@@ -131,3 +131,102 @@ describe('drafts', () => {
     expect(await screen.findByText(/^This phone can't save your report/)).toBeOnTheScreen();
   });
 });
+
+describe('reports and the background fetch', () => {
+  const postsTo = (url, phone) => phone.network.requests.filter((call) => call === `POST ${url}`);
+  const savedDrafts = (phone) =>
+    JSON.parse(JSON.parse(phone.storage.rows.get('persist:drafts')).list);
+
+  /** Submit was pressed offline. The signal came back after the app was closed. */
+  async function aWaitingReport() {
+    const scene = await aReportDue();
+    await submitOffline(scene.phone);
+    await waitFor(() => expect(savedDrafts(scene.phone)[0].submitted).not.toBeNull());
+    scene.phone.screen.unmount();
+    scene.phone.network.goOnline();
+    return scene;
+  }
+
+  test('a closed app files a waiting report', async () => {
+    const { member, phone, url } = await aWaitingReport();
+
+    await phone.wakeClosedApp();
+
+    expect(await member.get(url)).toMatchObject({ callCount: 3, notes: 'Brush fire on Route 9' });
+  });
+
+  test('the next fetch does not send it again', async () => {
+    const { phone, url } = await aWaitingReport();
+    await phone.wakeClosedApp();
+
+    await phone.wakeClosedApp();
+
+    expect(postsTo(url, phone)).toHaveLength(1);
+  });
+
+  test('an app left in the background stops counting the report that a fetch filed', async () => {
+    const { phone } = await aReportDue();
+    await submitOffline(phone);
+    await screen.findByLabelText('My shifts, 1 waiting');
+    phone.network.regainServer();
+
+    await phone.backgroundSync.wake();
+
+    expect(await screen.findByLabelText('My shifts')).toBeOnTheScreen();
+  });
+
+  test('a fetch does not send what the open app is sending', async () => {
+    const { phone, url } = await aReportDue();
+    await submitOffline(phone);
+    const release = phone.network.hold(/^POST/);
+    phone.network.goOnline();
+    await waitFor(() => expect(postsTo(url, phone)).toHaveLength(1));
+
+    await phone.backgroundSync.wake();
+    release();
+
+    await screen.findByText('Your report is filed');
+    expect(postsTo(url, phone)).toHaveLength(1);
+  });
+
+  test('a report refused while the app is closed stays on the phone with the reason', async () => {
+    const { phone } = await aWaitingReport();
+    await server.setTime('2027-06-14 08:00');
+
+    await phone.wakeClosedApp();
+
+    phone.network.goOffline();
+    phone.start();
+    await openTab('My shifts');
+    await tap('Reports close 24 hours after the shift ends');
+    expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Brush fire on Route 9');
+  });
+
+  test('a report that did not get through goes with the next fetch', async () => {
+    const { member, phone, url } = await aWaitingReport();
+    phone.network.failNext(`POST ${url}`);
+    await phone.wakeClosedApp();
+
+    await phone.wakeClosedApp();
+
+    expect(await member.get(url)).toMatchObject({ callCount: 3 });
+  });
+
+  test("another member's session does not send it", async () => {
+    const { department, phone, url } = await aWaitingReport();
+    await phone.tokenStore.save((await department.member()).token);
+
+    await phone.wakeClosedApp();
+
+    expect(postsTo(url, phone)).toEqual([]);
+  });
+
+  test('a draft that was never submitted is not sent', async () => {
+    const { phone, url } = await aReportDue();
+    await typeReport();
+
+    await phone.backgroundSync.wake();
+
+    expect(postsTo(url, phone)).toEqual([]);
+  });
+});

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { startBackgroundSync, stopNotifying } from '@/initializers/syncInBackground';
-import { useStoreSelector } from '@/store';
+import { useStoreSelector, useWholeStore } from '@/store';
 import { showAlert } from '@/utils/notifications/notifier';
 
 import { useEndSession } from '../session/useEndSession';
@@ -11,6 +11,7 @@ import { useRecordError } from '../useRecordError';
 /** Keeps the gateway and the background fetch running for as long as someone is signed in. */
 export function useAlertDelivery(): void {
   const services = useServices();
+  const store = useWholeStore();
   const token = useStoreSelector((state) => state.session.token);
   const endSession = useEndSession();
   const recordError = useRecordError();
@@ -27,11 +28,11 @@ export function useAlertDelivery(): void {
       if (message.kind === 'signedOut') endSession().catch(recordError);
     });
     pushGateway.register(token).catch(recordError);
-    startBackgroundSync(services).catch(recordError);
+    startBackgroundSync(services, store).catch(recordError);
 
     return () => {
       stopListening();
       pushGateway.unregister(token).catch(recordError);
     };
-  }, [endSession, recordError, services, token]);
+  }, [endSession, recordError, services, store, token]);
 }

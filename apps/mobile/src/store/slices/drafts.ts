@@ -29,7 +29,9 @@ export type DraftSummary = Omit<Draft, 'values'>;
 
 export const savedDraftsSchema = z.object({ list: z.array(draftSchema) });
 
-const initialState: { list: Draft[]; isOnDisk: boolean } = { list: [], isOnDisk: true };
+type State = { list: Draft[]; isOnDisk: boolean; spotIdsUnderWay: string[] };
+
+const initialState: State = { list: [], isOnDisk: true, spotIdsUnderWay: [] };
 
 function isSame(a: DraftSummary, b: DraftSummary): boolean {
   return a.accountId === b.accountId && a.spot.id === b.spot.id;
@@ -45,6 +47,12 @@ export const draftsSlice = createSlice({
     },
     draftDiscarded(drafts, { payload: discarded }: PayloadAction<Draft>) {
       drafts.list = drafts.list.filter((draft) => !isSame(draft, discarded));
+    },
+    sendingStarted(drafts, { payload: spotId }: PayloadAction<string>) {
+      drafts.spotIdsUnderWay.push(spotId);
+    },
+    sendingEnded(drafts, { payload: spotId }: PayloadAction<string>) {
+      drafts.spotIdsUnderWay = drafts.spotIdsUnderWay.filter((id) => id !== spotId);
     },
     reportFiled(drafts, { payload: sent }: PayloadAction<DraftSummary>) {
       // One that was reopened while on its way may hold words that the server has not seen.
@@ -67,5 +75,12 @@ export const draftsSlice = createSlice({
   },
 });
 
-export const { draftDiscarded, draftSaved, draftsWritten, reportFiled, reportRefused } =
-  draftsSlice.actions;
+export const {
+  draftDiscarded,
+  draftSaved,
+  draftsWritten,
+  reportFiled,
+  reportRefused,
+  sendingEnded,
+  sendingStarted,
+} = draftsSlice.actions;

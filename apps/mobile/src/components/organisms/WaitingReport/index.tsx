@@ -22,7 +22,7 @@ export function WaitingReport({ draft, report, onDone }: Props): ReactNode {
       <Card>
         <ListRow
           leading={<IconAvatar icon={CloudUpload} tone={isOffline ? 'warning' : 'accent'} />}
-          subtitle="Your report goes out by itself when Rigseat is open and online."
+          subtitle="Your report goes out by itself. To be sure, open Rigseat once you have a signal."
           title={isOffline ? 'Waiting for a connection' : 'Sending…'}
         />
       </Card>
