@@ -35,5 +35,10 @@ for each row execute function renew_set_up_version();
 
 -- Not for a member's own preferences, which change without the department's lock.
 create trigger renews_set_up_version
-after insert or delete or update of display_name, account_id, qualifications, active, removed_at on members
+after insert or delete or update of display_name, account_id, role, qualifications, active, removed_at on members
 for each row execute function renew_set_up_version();
+
+-- These tables now renew the schedule's version through the department's row.
+drop trigger renews_schedule_version on qualifications;
+drop trigger renews_schedule_version on certifications;
+drop trigger renews_schedule_version on members;

@@ -1,9 +1,11 @@
+import { openSpotFanOut } from '../features/alerts/alertOpenSpots';
 import { mailAlerts, pushAlerts } from '../features/alerts/deliver';
-import { emptyOutbox } from '../features/alerts/queries';
+import { finishFanOut } from '../features/alerts/fanOut';
 import { mailReset } from '../features/auth/passwordReset';
 import { purgeSignIns } from '../features/auth/purgeSignIns';
 import { lockAndReview } from '../features/flags/lockAndReview';
 import { reviewRosterAgain } from '../features/flags/reviewRoster';
+import { helpFanOut } from '../features/help/helpFanOut';
 import { mailInvitation } from '../features/invitations/mailInvitation';
 import { publishNextStep } from '../features/publishing/publishNextStep';
 import { listMembersToRemind } from '../features/reminders/queries';
@@ -20,7 +22,8 @@ import { sweep } from './sweep';
 export type Task = (services: Services, payload: unknown) => Promise<void>;
 
 export const tasks: Record<string, Task> = {
-  emptyOutbox: ({ db }) => emptyOutbox(db),
+  [openSpotFanOut.task]: (services, job) => finishFanOut(services, openSpotFanOut, job),
+  [helpFanOut.task]: (services, job) => finishFanOut(services, helpFanOut, job),
   pushAlerts,
   publishNextStep,
   ...sweep('reminders', { find: listMembersToRemind, act: sendReminders }),

@@ -22,11 +22,10 @@ function describeMove({ member, from, to }: PlannedMove<SpotSummary>, roster: Ca
     return from.station === to.station ? seat : `${seat} at ${spot.station}`;
   }
 
-  const namesakes = roster.filter((other) => firstNameOf(other) === firstNameOf(member));
-  const name = namesakes.length > 1 ? member.displayName : firstNameOf(member);
+  const firstName = member.displayName.split(' ', 1).join('');
+  const hasNamesake = roster.some(
+    ({ id, displayName }) => id !== member.id && `${displayName} `.startsWith(`${firstName} `),
+  );
+  const name = hasNamesake ? member.displayName : firstName;
   return `${name} from ${place(from)} to ${place(to)}`;
-}
-
-function firstNameOf({ displayName }: Candidate): string {
-  return displayName.split(' ', 1).join('');
 }

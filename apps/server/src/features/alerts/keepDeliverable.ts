@@ -3,6 +3,7 @@ import { spanOf, vacated } from '@rigseat/domain';
 import type { Tx } from '../../db/transaction';
 import { canBeAsked, loadCandidates } from '../eligibility/candidates';
 import type { Delivery } from './deliveryQueries';
+import { LARGE_ROSTER } from './fanOut';
 import { listOpenSpotsAmong } from './openSpotQueries';
 import { wordExpiries } from './wordExpiries';
 
@@ -34,7 +35,8 @@ async function findNothingToTake(tx: Tx, alerts: Delivery[]): Promise<Delivery[]
   const spots = await listOpenSpotsAmong(tx, [...new Set(asks.flatMap((ask) => ask.askedSpotIds))]);
   if (!spots[0]) return asks;
 
-  const memberIds = asks.map(({ memberId }) => memberId);
+  // The whole roster's rows are saved, so for many members they are the quicker read.
+  const memberIds = asks.length < LARGE_ROSTER ? asks.map(({ memberId }) => memberId) : undefined;
   const candidates = await loadCandidates(tx, spots.reduce(spanOf, spots[0]), memberIds);
   const members = new Map(candidates.map((candidate) => [candidate.id, candidate]));
   return asks.filter(({ memberId, askedSpotIds }) => {

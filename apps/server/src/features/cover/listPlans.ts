@@ -10,7 +10,7 @@ import {
 import type { Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
 import { isMarkedOut, loadCandidates } from '../eligibility/candidates';
-import { getSpot, listSpotsDuring } from '../spots/queries';
+import { getSpot, listHeldSpotsDuring } from '../spots/queries';
 import { toSpotSummary } from '../spots/toSpotSummary';
 
 const MOST_PLANS = 8;
@@ -20,9 +20,13 @@ export async function listPlans(tx: Tx, spotId: string): Promise<CoverPlan[]> {
   if (tx.now >= gap.end) throw new Refused(shiftEnded());
   if (gap.assigneeId !== null) throw new Refused(spotFilled());
 
-  const members = (await loadCandidates(tx, gap)).filter((member) => !isMarkedOut(member, gap));
+  const [roster, nearby] = await Promise.all([
+    loadCandidates(tx, gap),
+    listHeldSpotsDuring(tx, gap),
+  ]);
+  const members = roster.filter((member) => !isMarkedOut(member, gap));
   // Whoever has an end time has gone home. The gap's own station is the nearest help.
-  const spots = (await listSpotsDuring(tx, gap))
+  const spots = nearby
     .filter((spot) => spot.endedAt === null)
     .sort((a, b) => Number(b.station === gap.station) - Number(a.station === gap.station));
 

@@ -49,25 +49,30 @@ type BusyRow =
   | (HeldSpot & { memberId: string; kind: 'held' })
   | (Hours & { memberId: string; kind: 'elsewhere' | 'markedOut' });
 
-const busyHoursOf = (memberIds: string, isTheirSpot: string): string => `
+const busyHours = (of: { memberIds: string; spots: string; absences: string }): string => `
   select
     'held' as kind, assignee_id as "memberId", start, "end",
     id, shift_id as "shiftId", shift_name as "shiftName", is_home_shift as "isHomeShift"
-  from scheduled_spots where ${isTheirSpot} and "end" > $1 and start < $2
+  from scheduled_spots where ${of.spots} and "end" > $1 and start < $2
   union all
   select 'elsewhere', member_id, starts_at, ends_at, null, null, null, null
-  from busy_elsewhere(${memberIds}, $1, $2)
+  from busy_elsewhere(${of.memberIds}, $1, $2)
   union all
   select 'markedOut', member_id, starts_at, ends_at, null, null, null, null
-  from absences where member_id = any(${memberIds}) and ends_at > $1 and starts_at < $2
+  from absences where ${of.absences} and ends_at > $1 and starts_at < $2
   order by "end"
 `;
-const BUSY_HOURS_OF_CHOSEN = busyHoursOf('$3', 'assignee_id = any($3)');
-// A whole roster's spots are found sooner by their shifts than member by member.
-const BUSY_HOURS_OF_ALL = busyHoursOf(
-  'array(select id from members)',
-  `assignee_id is not null and ${IS_SHIFT_DURING}`,
-);
+const BUSY_HOURS_OF_CHOSEN = busyHours({
+  memberIds: '$3',
+  spots: 'assignee_id = any($3)',
+  absences: 'member_id = any($3)',
+});
+const BUSY_HOURS_OF_ALL = busyHours({
+  memberIds: 'null',
+  // A whole roster's spots are found sooner by their shifts than member by member.
+  spots: `assignee_id is not null and ${IS_SHIFT_DURING}`,
+  absences: 'true',
+});
 
 /** Of the given members or the whole roster, in the order that they end. */
 export function listBusyRows(tx: Tx, hours: Hours, memberIds?: string[]): Promise<BusyRow[]> {

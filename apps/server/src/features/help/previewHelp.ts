@@ -35,9 +35,9 @@ async function listCallList(
   const cantIds = new Set(requests.flatMap((request) => (request.filledAt ? [] : request.cantIds)));
   return contacts
     .map((contact) => ({
-      ...contact,
       isAway: isAway(contact.id, spot),
       saidCant: cantIds.has(contact.id),
+      ...contact,
     }))
     .sort((a, b) => Number(a.isAway) - Number(b.isAway));
 }

@@ -9,13 +9,13 @@ import {
 } from '@rigseat/domain';
 
 import type { Tx } from '../../db/transaction';
-import { enqueueJobs, PRIORITY } from '../../jobs/queries';
 import { Refused } from '../../refused';
-import { sendAlerts } from '../alerts/sendAlerts';
+import { startFanOut } from '../alerts/fanOut';
 import { canBeAsked, loadCandidates } from '../eligibility/candidates';
 import { recordHistory } from '../history/queries';
 import type { Caller } from '../sessions/authenticate';
 import { getSpot, lockPeopleThenSpots } from '../spots/queries';
+import { helpFanOut } from './helpFanOut';
 import { nextRequestAt } from './nextRequestAt';
 import { insertRequest, listRequestsFor } from './queries';
 
@@ -54,20 +54,13 @@ export async function requestHelp(
     reason: message,
   });
 
-  const alert = {
-    type: 'helpRequest' as const,
+  await startFanOut(tx, helpFanOut, {
+    recipientIds,
     title: `Help needed: ${spot.label}`,
     body: message ? `${description}\n${caller.displayName}: “${message}”` : description,
     shiftId: spot.shiftId,
     spotId,
     helpRequestId: id,
-  };
-  sendAlerts(
-    tx,
-    recipientIds.map((memberId) => ({ ...alert, memberId })),
-    PRIORITY.urgent,
-  );
-  // Other alerts wait for the workers' next look at the outbox.
-  await enqueueJobs(tx.db, 'emptyOutbox', [{}], { priority: PRIORITY.urgent });
+  });
   return { ...request, id, spotId };
 }

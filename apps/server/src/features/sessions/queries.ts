@@ -25,7 +25,8 @@ const MEMBERSHIPS = `to_json(array(
     'departmentName', departments.name, 'setUpVersion', set_up_version
   )
   from members
-  join departments on departments.id = members.department_id
+  -- With a plain join, the planner reads a small table of departments whole for each account.
+  cross join lateral (select * from departments where id = members.department_id limit 1) as departments
   where members.account_id = accounts.id and removed_at is null and (enabled or role = 'admin')
   order by departments.name
 ))`;

@@ -1,6 +1,15 @@
 import type { Selectable } from 'kysely';
 
-import { addTime, DAY, type Hours, type Instant, LIMITS, notFound } from '@rigseat/domain';
+import {
+  addTime,
+  DAY,
+  type Hours,
+  type Instant,
+  LIMITS,
+  notFound,
+  type SpotSummary,
+  type WantedSpot,
+} from '@rigseat/domain';
 
 import type { ScheduledSpots } from '../../db/tables';
 import type { Tx } from '../../db/transaction';
@@ -23,16 +32,21 @@ export function lockPeopleThenSpots(
   tx.send('select lock_people_then_spots($1, $2)', [memberIds, spotIds]);
 }
 
-const SPOT_COLUMNS = `
-  id, seat_id as "seatId", position, label, required_quals as "requiredQuals", required, start, "end",
-  assignee_id as "assigneeId", assignee_name as "assigneeName", signed_up_at as "signedUpAt", flag,
-  shift_id as "shiftId", shift_name as "shiftName", shift_start as "shiftStart", shift_end as "shiftEnd",
-  is_home_shift as "isHomeShift", station, clocked_in_at as "clockedInAt", ended_at as "endedAt",
-  has_report as "hasReport", has_live_trade as "hasLiveTrade"
+/** Enough to name a spot, and to judge who could take it. */
+type BriefSpotRow = SpotSummary & WantedSpot & Pick<SpotRow, 'required' | 'endedAt'>;
+
+const BRIEF_COLUMNS = `
+  id, label, required_quals as "requiredQuals", required, start, "end", assignee_id as "assigneeId",
+  ended_at as "endedAt", shift_id as "shiftId", shift_name as "shiftName", is_home_shift as "isHomeShift", station
+`;
+const ALL_COLUMNS = `
+  ${BRIEF_COLUMNS}, seat_id as "seatId", position, shift_start as "shiftStart", shift_end as "shiftEnd",
+  assignee_name as "assigneeName", signed_up_at as "signedUpAt", flag,
+  clocked_in_at as "clockedInAt", has_report as "hasReport", has_live_trade as "hasLiveTrade"
 `;
 
 const ONE_SPOT = `
-  select ${SPOT_COLUMNS},
+  select ${ALL_COLUMNS},
     not exists (select from help_requests where seat_id = spot.seat_id) as "hasNoHelpRequest"
   from scheduled_spots as spot where id = $1
 `;
@@ -43,8 +57,8 @@ export async function getSpot(tx: Tx, spotId: string): Promise<SpotRow> {
   return spot;
 }
 
-const spotsWhere = (condition: string): string => `
-  select ${SPOT_COLUMNS} from scheduled_spots where ${condition}
+const spotsWhere = (condition: string, columns = ALL_COLUMNS): string => `
+  select ${columns} from scheduled_spots where ${condition}
   order by shift_start, is_home_shift, station, shift_id, position, start
 `;
 
@@ -64,6 +78,12 @@ export function listSpotsDuring(tx: Tx, hours: Hours, station?: string): Promise
   return station
     ? tx.query(spotsWhere(`${IS_SHIFT_DURING} and station = $4`), [...boundsOf(hours), station])
     : tx.query(spotsWhere(IS_SHIFT_DURING), boundsOf(hours));
+}
+
+/** Of the shifts that overlap `hours`, the spots that someone holds. */
+export function listHeldSpotsDuring(tx: Tx, hours: Hours): Promise<BriefSpotRow[]> {
+  const isHeld = `${IS_SHIFT_DURING} and assignee_id is not null`;
+  return tx.query(spotsWhere(isHeld, BRIEF_COLUMNS), boundsOf(hours));
 }
 
 /** Of the shifts that overlap `hours`, the spots that are flagged, or required and empty. */

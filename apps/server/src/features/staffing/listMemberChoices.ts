@@ -10,18 +10,21 @@ import {
 
 import type { Tx } from '../../db/transaction';
 import { isMarkedOut, loadCandidates, refusalFor } from '../eligibility/candidates';
-import { getSpot, listSpotsDuring } from '../spots/queries';
+import { getSpot, listHeldSpotsDuring } from '../spots/queries';
 import { toSpotSummary } from '../spots/toSpotSummary';
 
 /** Those who are free first, then those who could be moved, then the rest with their reasons. */
 export async function listMemberChoices(tx: Tx, spotId: string): Promise<MemberChoice[]> {
   const spot = await getSpot(tx, spotId);
   const toFill = hoursToFill(spot, tx.now);
-  const nearby = await listSpotsDuring(tx, toFill);
+  const [roster, nearby] = await Promise.all([
+    loadCandidates(tx, spot),
+    listHeldSpotsDuring(tx, toFill),
+  ]);
   const onDuty = nearby.filter((other) => overlaps(other, toFill) && tx.now < other.end);
   const spotsByMember = new Map(onDuty.map((other) => [other.assigneeId, other]));
 
-  const choices = (await loadCandidates(tx, spot)).map((candidate): MemberChoice => {
+  const choices = roster.map((candidate): MemberChoice => {
     const from = spotsByMember.get(candidate.id);
     const refusal = from
       ? refusalFor(tx, movedOff(candidate, from.id, toFill), toFill, 'other')
