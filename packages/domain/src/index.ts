@@ -17,7 +17,7 @@ export { isFree, staysCertified } from './eligibility/checks';
 export * from './eligibility/credentials';
 export * from './eligibility/describeNeeds';
 export * from './eligibility/findRefusal';
-export { hoursThatMatter } from './eligibility/hourLimits';
+export { hoursThatDecide, hoursThatMatter, isPastHourLimit } from './eligibility/hourLimits';
 export * from './eligibility/question';
 export * from './groupBy';
 export * from './limits';

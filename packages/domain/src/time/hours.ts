@@ -22,5 +22,6 @@ export function contains(outer: Hours, inner: Hours): boolean {
 
 /** For `sort`. */
 export function soonestFirst(a: Hours, b: Hours): number {
-  return timeBetween(b.start, a.start);
+  if (a.start === b.start) return 0;
+  return a.start < b.start ? -1 : 1;
 }

@@ -1,5 +1,7 @@
 import type { z } from 'zod';
 
+import { remember } from '../remember';
+
 /** A moment in UTC with milliseconds. All have one spelling, so `<` and `===` compare them as times. */
 export type Instant = string & z.$brand<'Instant'>;
 
@@ -15,8 +17,11 @@ export function addTime(instant: Instant, milliseconds: number): Instant {
   return toInstant(Date.parse(instant) + milliseconds);
 }
 
+// An hour limit asks about the same few times for each member of a roster.
+const millisecondsOf = remember((instant: Instant) => Date.parse(instant));
+
 export function timeBetween(from: Instant, to: Instant): number {
-  return Date.parse(to) - Date.parse(from);
+  return millisecondsOf(to) - millisecondsOf(from);
 }
 
 export function earlierOf(a: Instant, b: Instant): Instant {

@@ -5,8 +5,10 @@ import {
   findRefusal,
   groupBy,
   type Hours,
+  hoursThatDecide,
   hoursThatMatter,
   hoursToTake,
+  isPastHourLimit,
   notFound,
   overlaps,
   type Reader,
@@ -27,9 +29,23 @@ export async function loadCandidates(
   hours: Hours,
   memberIds?: string[],
 ): Promise<RosterCandidate[]> {
+  const rules = tx.department;
+  const candidates = await readCandidates(tx, hoursThatDecide(hours, rules), memberIds);
+  const overrunIds = candidates.filter((each) => isPastHourLimit(each, rules)).map(({ id }) => id);
+  if (overrunIds.length === 0) return candidates;
+
+  const overrun = await readCandidates(tx, hoursThatMatter(hours, rules), overrunIds);
+  return candidates.map((each) => overrun.find(({ id }) => id === each.id) ?? each);
+}
+
+async function readCandidates(
+  tx: Tx,
+  hours: Hours,
+  memberIds?: string[],
+): Promise<RosterCandidate[]> {
   const [members, busyRows] = await Promise.all([
     memberIds ? listMemberRows(tx, memberIds) : rowsOfRoster(tx),
-    listBusyRows(tx, hoursThatMatter(hours, tx.department), memberIds),
+    listBusyRows(tx, hours, memberIds),
   ]);
   const busyByMember = groupBy(busyRows, ({ memberId }) => memberId);
 

@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
 
 import { aDepartment, alertsOf, world } from '../../../../test/harness';
-import { ALL_ON, countSentTo } from '../../../../test/sent';
+import { countWaiting } from '../../../../test/race';
+import { ALL_ON, countSentTo, noticesTo } from '../../../../test/sent';
+import { inTransaction } from '../../../db/pipeline';
 import { inDepartment } from '../../../db/transaction';
 import { mailAlerts } from '../deliver';
 import { emptyOutbox } from '../queries';
@@ -85,9 +87,49 @@ test('a help request is one push job, and a mail job for each recipient', async 
   await emptyOutbox(world.services.db);
 
   const { rows } = await world.services.pool.query(
-    "select task_identifier as task from graphile_worker.jobs where task_identifier like '%Alerts'",
+    'select task_identifier as task from graphile_worker.jobs',
   );
   expect(rows.map(({ task }) => task).sort()).toEqual(['mailAlerts', 'mailAlerts', 'pushAlerts']);
+});
+
+test('alerts that waited in the outbox together are pushed oldest first', async () => {
+  const { member } = await aCrew();
+  for (const title of ['Picked up', 'Approved']) {
+    const alert = { memberId: member.id, type: 'tradeUpdate', title, body: '' };
+    await inDepartment(world.services, member, async (tx) => sendAlerts(tx, [alert]));
+  }
+
+  await world.runJobs();
+
+  expect(noticesTo(member).map(({ title }) => title)).toEqual(['Picked up', 'Approved']);
+});
+
+test("two departments' alerts in the outbox each reach their own member", async () => {
+  const [here, there] = [await aCrew(), await aCrew()];
+  await here.askForHelp();
+  await there.askForHelp();
+
+  await world.runJobs();
+
+  expect(noticesTo(here.member)).toMatchObject([{ departmentId: here.department.id }]);
+  expect(noticesTo(there.member)).toMatchObject([{ departmentId: there.department.id }]);
+});
+
+test('an alert goes once when two processes empty the outbox at once', async () => {
+  const { member, askForHelp } = await aCrew();
+  const { db, pool } = world.services;
+  await askForHelp();
+
+  const { second } = await inTransaction(pool, async (first) => {
+    await emptyOutbox(first.db);
+    const second = emptyOutbox(db);
+    await expect.poll(() => countWaiting(pool)).toBe(1);
+    return { second };
+  });
+  await second;
+  await world.runJobs();
+
+  expect(countSentTo(member)).toEqual({ pushes: 1, mails: 1 });
 });
 
 test('a change that is rolled back sends nothing', async () => {

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { aDepartment, at, world } from '../../../../test/harness';
+import { ALL_ON } from '../../../../test/sent';
 import { inDepartment } from '../../../db/transaction';
 import { readScheduleVersion } from '../queries';
 
@@ -8,6 +9,9 @@ async function spotsAt(person, station) {
   const { body } = await person.get(`/months/2027-06?station=${station}`).expect(200);
   return body.shifts.flatMap(({ spots }) => spots);
 }
+
+const versionOfStation1 = (member) =>
+  inDepartment(world.services, member, (tx) => readScheduleVersion(tx, 'Station 1'));
 
 /** A held spot at Station 1 and an open one at Station 2, whose months have both been read. */
 async function twoStationsAlreadyRead() {
@@ -31,13 +35,20 @@ test("a station's month shows a sign-up there", async () => {
 
 test("a sign-up leaves another station's version alone", async () => {
   const { member, open } = await twoStationsAlreadyRead();
-  const readVersion = () =>
-    inDepartment(world.services, member, (tx) => readScheduleVersion(tx, 'Station 1'));
-  const before = await readVersion();
+  const before = await versionOfStation1(member);
 
   await member.post(`/spots/${open.id}/assign`).expect(200);
 
-  expect(await readVersion()).toBe(before);
+  expect(await versionOfStation1(member)).toBe(before);
+});
+
+test("a member's preferences leave the version alone", async () => {
+  const { member } = await twoStationsAlreadyRead();
+  const before = await versionOfStation1(member);
+
+  await member.put('/me/prefs', { ...ALL_ON, leadHours: 1 }).expect(200);
+
+  expect(await versionOfStation1(member)).toBe(before);
 });
 
 test("a station's month shows a new offer", async () => {
