@@ -11,7 +11,8 @@ export function remember<Args extends string[], Answer>(
   let answers = 0;
 
   return (...args) => {
-    const memory = args.reduce(narrow, everything);
+    let memory = everything;
+    for (const argument of args) memory = narrow(memory, argument);
     if (memory.answer !== undefined) return memory.answer;
 
     answers += 1;

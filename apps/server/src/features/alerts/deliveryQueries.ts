@@ -28,18 +28,25 @@ export type Delivery = Omit<Prefs, 'leadHours'> & {
 async function listDeliveries(tx: Tx, condition: RawBuilder<unknown>): Promise<Delivery[]> {
   // Every alert has a member. The left join makes the planner start from the alerts.
   const { rows } = await sql<Delivery>`
+    with chosen as (
+      select * from alerts where ${condition}
+    ), wanted as materialized (
+      select help_request_id, ${wantedSpotIds(tx.now)} as wanted_spot_ids
+      from (select distinct help_request_id from chosen) as alerts
+    )
     select
       alerts.id, type, title, body, shift_id, event_key, created_at, member_id,
       account_id, email, reminder_push, reminder_email, open_spot_push, open_spot_email,
-      coalesce(listed_spot_ids, ${wantedSpotIds(tx.now)}) as asked_spot_ids,
+      coalesce(listed_spot_ids, wanted_spot_ids) as asked_spot_ids,
       exists (
         select from spots
         where shift_id = alerts.shift_id and assignee_id = alerts.member_id
           and starts_at = alerts.starts_at and alerts.starts_at > ${tx.now}
       ) as is_still_ahead
-    from alerts
+    from chosen as alerts
+    left join wanted using (help_request_id)
     left join members on members.id = alerts.member_id
-    where ${condition} and removed_at is null and (${tx.department.enabled} or role = 'admin')
+    where removed_at is null and (${tx.department.enabled} or role = 'admin')
     order by alerts.position desc
   `.execute(tx.db);
   return rows;

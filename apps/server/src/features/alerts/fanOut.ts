@@ -15,7 +15,7 @@ export type FanOut<Cause> = {
   task: string;
   priority: number;
   causeSchema: z.ZodType<Cause>;
-  word(tx: Tx, cause: Cause): Promise<NewAlert[]> | NewAlert[];
+  word(tx: Tx, cause: Cause): Promise<NewAlert[]>;
 };
 
 /** A large roster's alerts are left to a job, so that the change does not hold its locks for them. */

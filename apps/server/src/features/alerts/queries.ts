@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { AlertType, Instant } from '@rigseat/domain';
 
 import type { Db } from '../../db/connect';
+import type { Channel } from '../../db/tables';
 import type { Tx } from '../../db/transaction';
 
 export type NewAlert = {
@@ -37,27 +38,34 @@ export function insertAlerts(tx: Tx, alerts: NewAlert[], priority: number): void
       on conflict (event_key) where event_key is not null do nothing
       returning id
     )
-    insert into outbox (alert_id, priority) select id, $3 from added`,
+    insert into outbox (channel, alert_ids, priority)
+    select unnest('{push, mail}'::channel[]), array_agg(id), $3 from added having count(*) > 0`,
     [tx.now, JSON.stringify(alerts), priority],
   );
 }
 
 /** Trades each department's waiting alerts for one job that pushes them all, and a job to mail each. */
 export async function emptyOutbox(db: Db): Promise<void> {
+  // Apart, so that the phones do not wait for a thousand mail jobs to be added.
+  await turnIntoJobs(db, 'push', { task: 'pushAlerts', onePer: 'departmentId' });
+  await turnIntoJobs(db, 'mail', { task: 'mailAlerts', onePer: 'alertId' });
+}
+
+async function turnIntoJobs(
+  db: Db,
+  channel: Channel,
+  { task, onePer }: { task: string; onePer: 'departmentId' | 'alertId' },
+): Promise<void> {
   await sql`
     with taken as (
-      delete from outbox returning *
-    ), jobs (task, department_id, priority, alert_ids) as (
-      select 'pushAlerts', department_id, priority, array_agg(alert_id) from taken
-      group by department_id, priority
-      union all
-      select 'mailAlerts', department_id, priority, array[alert_id] from taken
+      delete from outbox where channel = ${channel} returning *
+    ), job as (
+      select
+        ${task}::text as identifier, priority,
+        json_build_object('departmentId', department_id, 'alertIds', array_agg(alert_id)) as payload
+      from taken, unnest(alert_ids) as alert_id
+      group by department_id, priority, ${sql.ref(onePer)}
     )
-    select enqueue_jobs(json_agg(json_build_object(
-      'identifier', task,
-      'payload', json_build_object('departmentId', department_id, 'alertIds', alert_ids),
-      'priority', priority
-    )))
-    from jobs having count(*) > 0
+    select enqueue_jobs(json_agg(job)) from job having count(*) > 0
   `.execute(db);
 }

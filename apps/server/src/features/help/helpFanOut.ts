@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { PRIORITY } from '../../jobs/queries';
 import type { FanOut } from '../alerts/fanOut';
+import { listRecipientIds } from './queries';
 
 const causeSchema = z.object({
-  recipientIds: z.array(z.string()),
   title: z.string(),
   body: z.string(),
   shiftId: z.string(),
@@ -16,6 +16,8 @@ export const helpFanOut: FanOut<z.infer<typeof causeSchema>> = {
   task: 'alertHelpers',
   priority: PRIORITY.urgent,
   causeSchema,
-  word: (_tx, { recipientIds, ...alert }) =>
-    recipientIds.map((memberId) => ({ memberId, type: 'helpRequest', ...alert })),
+  async word(tx, alert) {
+    const recipientIds = await listRecipientIds(tx, alert.helpRequestId);
+    return recipientIds.map((memberId) => ({ memberId, type: 'helpRequest', ...alert }));
+  },
 };

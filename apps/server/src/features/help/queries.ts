@@ -41,6 +41,16 @@ export async function insertRequest(tx: Tx, request: Insertable<HelpRequests>): 
   return id;
 }
 
+export async function listRecipientIds(tx: Tx, requestId: string): Promise<string[]> {
+  const request = await tx.db
+    .selectFrom('helpRequests')
+    .select('recipientIds')
+    .where('id', '=', requestId)
+    .executeTakeFirst();
+  // A request goes with its seat, which an edit of the shift may have removed.
+  return request?.recipientIds ?? [];
+}
+
 export async function addCant(tx: Tx, requestIds: string[], memberId: string): Promise<void> {
   await tx.db
     .updateTable('helpRequests')

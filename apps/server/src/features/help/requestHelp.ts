@@ -55,7 +55,6 @@ export async function requestHelp(
   });
 
   await startFanOut(tx, helpFanOut, {
-    recipientIds,
     title: `Help needed: ${spot.label}`,
     body: message ? `${description}\n${caller.displayName}: “${message}”` : description,
     shiftId: spot.shiftId,

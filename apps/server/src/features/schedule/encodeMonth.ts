@@ -1,5 +1,5 @@
-// JSON.stringify over a whole month takes longer than all else that the call does. So the facts are
-// written once for each set of saved rows, and each request joins them to the caller's fresh view.
+// JSON.stringify over a whole month takes longer than all else that the call does. So a shift's facts
+// are written once while its rows are saved, and each request joins them to the caller's fresh view.
 import { remember } from '@rigseat/domain';
 
 import type { Tx } from '../../db/transaction';
@@ -9,50 +9,55 @@ import { loadViewer, shiftFacts } from './presentShifts';
 import { spotFacts, type SpotView, spotView } from './presentSpot';
 import type { ScheduleRows } from './scheduleRows';
 
-/** A month's JSON with a blank in each spot, where its view goes. */
-type Form = { blanks: { before: Buffer; spot: SpotRow }[]; ending: Buffer };
+const MONTH_START = Buffer.from('{"shifts":[');
+const SHIFT_END = Buffer.from('}]}');
+const COMMA = Buffer.from(',');
+const MONTH_END = Buffer.from(']}');
+const NO_REFUSAL = Buffer.from('"refusal":null');
 
-const forms = new WeakMap<ScheduleRows, Form>();
+/** A shift's spots, each with the JSON that comes before its view. */
+type Form = { spot: SpotRow; beforeView: Buffer }[];
+
+const forms = new WeakMap<SpotRow[], Form>();
 
 /** The JSON of `{ shifts: presentShifts(…) }`. */
 export async function encodeMonth(tx: Tx, caller: Caller, rows: ScheduleRows): Promise<Buffer> {
-  const form = forms.get(rows) ?? writeForm(tx, rows);
-  forms.set(rows, form);
-  if (form.blanks.length === 0) return form.ending;
+  if (rows.shifts.length === 0) return Buffer.concat([MONTH_START, MONTH_END]);
 
   const viewer = await loadViewer(tx, caller, rows);
-  const pieces: Buffer[] = [];
-  for (const { before, spot } of form.blanks) {
-    pieces.push(before, encodeView(spotView(tx, viewer, spot, rows.trades.get(spot.id))));
+  const pieces: Buffer[] = [MONTH_START];
+  for (const [index, spots] of rows.shifts.entries()) {
+    if (index > 0) pieces.push(COMMA);
+    for (const { spot, beforeView } of forms.get(spots) ?? writeForm(tx, spots)) {
+      pieces.push(beforeView, encodeView(spotView(tx, viewer, spot, rows.trades)));
+    }
+    pieces.push(SHIFT_END);
   }
-  pieces.push(form.ending);
+  pieces.push(MONTH_END);
   return Buffer.concat(pieces);
 }
 
-function writeForm(tx: Tx, rows: ScheduleRows): Form {
-  const shifts = rows.shifts.map((spots) => ({
-    ...shiftFacts(tx, spots[0]),
-    spots: spots.map((spot) => Object.assign(spotFacts(spot), { blank: 0 })),
-  }));
-  // No name can pass for a blank, because JSON escapes the quotes inside a string.
-  const texts = JSON.stringify({ shifts }).split('"blank":0');
-  const textAt = (index: number): Buffer => Buffer.from(texts.at(index) ?? '');
-
-  const blanks = rows.shifts.flat().map((spot, index) => ({ before: textAt(index), spot }));
-  return { blanks, ending: textAt(-1) };
+function writeForm(tx: Tx, spots: SpotRow[]): Form {
+  const form = spots.map((spot, index) => {
+    const lead = index === 0 ? `{${fieldsOf(shiftFacts(tx, spot))},"spots":[` : '},';
+    return { spot, beforeView: Buffer.from(`${lead}{${fieldsOf(spotFacts(spot))},`) };
+  });
+  forms.set(spots, form);
+  return form;
 }
 
-function encodeFields(view: SpotView): Buffer {
-  return Buffer.from(JSON.stringify(view).slice(1, -1));
+/** An object's JSON without its braces. */
+function fieldsOf(object: object): string {
+  return JSON.stringify(object).slice(1, -1);
 }
 
 const encodeRefusal = remember((code: string, message: string) =>
-  encodeFields({ refusal: { code, message } }),
+  Buffer.from(fieldsOf({ refusal: { code, message } })),
 );
 
 // Most views are only a refusal, and most refusals have the same few words.
 function encodeView(view: SpotView): Buffer {
   const { refusal } = view;
-  const isOnlyRefusal = refusal !== null && Object.keys(view).length === 1;
-  return isOnlyRefusal ? encodeRefusal(refusal.code, refusal.message) : encodeFields(view);
+  if (Object.keys(view).length > 1) return Buffer.from(fieldsOf(view));
+  return refusal ? encodeRefusal(refusal.code, refusal.message) : NO_REFUSAL;
 }

@@ -23,7 +23,7 @@ export async function presentShifts(
     ...shiftFacts(tx, spots[0]),
     spots: spots.map((spot) => ({
       ...spotFacts(spot),
-      ...spotView(tx, viewer, spot, rows.trades.get(spot.id)),
+      ...spotView(tx, viewer, spot, rows.trades),
     })),
   }));
 }

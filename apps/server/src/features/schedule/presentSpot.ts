@@ -46,7 +46,7 @@ export function spotView(
   tx: Tx,
   viewer: Viewer,
   row: SpotRow,
-  trade: TradeRow | undefined,
+  trades: Map<string, TradeRow>,
 ): SpotView {
   const { caller, candidate } = viewer;
   const isOwn = row.assigneeId === caller.memberId;
@@ -54,6 +54,7 @@ export function spotView(
     refusal: refusalFor(tx, candidate, hoursToTake(row, candidate, tx.now), 'self'),
   };
 
+  const trade = row.hasLiveTrade && trades.get(row.id);
   if (trade) view.offer = presentOffer(tx, viewer, trade);
   if (row.clockedInAt && (isOwn || isOfficer(caller.role))) {
     view.clockedInAt = row.clockedInAt;

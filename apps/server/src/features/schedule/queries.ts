@@ -1,16 +1,15 @@
-import { sql } from 'kysely';
-
 import type { Tx } from '../../db/transaction';
 
-/** The department's or, given a station, one that sign-ups, trades and duty at the others leave alone. */
-export async function readScheduleVersion(tx: Tx, station: string): Promise<string> {
-  const stationId = sql`(select id from stations where name = ${station})`;
-  const version = station
-    ? sql`concat(by_scope ->> department_id::text, by_scope ->> ${stationId}::text)`
-    : sql`version`;
-  const { rows } = await sql<{ version: string }>`
-    select ${version} as version from schedule_versions where department_id = ${tx.department.id}
-  `.execute(tx.db);
-  if (!rows[0]) throw new Error(`Department ${tx.department.id} has no schedule version`);
-  return rows[0].version;
+/** Sign-ups, trades and duty at the other stations leave a station's version alone. */
+export type StationVersion = { station: string; version: string };
+
+/** Of one station, or of all by name. A station that was removed may still have past shifts. */
+export function listStationVersions(tx: Tx, station?: string): Promise<StationVersion[]> {
+  return tx.query(
+    `select name as station, concat(by_scope ->> department_id::text, by_scope ->> id::text) as version
+    from stations join schedule_versions using (department_id)
+    where department_id = $1 and name = coalesce($2, name)
+    order by name`,
+    [tx.department.id, station || null],
+  );
 }

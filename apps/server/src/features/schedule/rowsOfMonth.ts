@@ -1,10 +1,10 @@
 import { LRUCache } from 'lru-cache';
 
-import { hoursOfMonth } from '@rigseat/domain';
+import { type Hours, hoursOfMonth } from '@rigseat/domain';
 
 import type { Tx } from '../../db/transaction';
-import { listSpotsDuring } from '../spots/queries';
-import { readScheduleVersion } from './queries';
+import { listSpotsDuring, type SpotRow } from '../spots/queries';
+import { listStationVersions, type StationVersion } from './queries';
 import { type ScheduleRows, withTrades } from './scheduleRows';
 
 const MOST_SAVED_SPOTS = 60_000;
@@ -27,10 +27,24 @@ function readOnce(key: string, read: () => Promise<ScheduleRows>): Promise<Sched
  * Only rows are saved. Reasons depend on the clock and on other departments, so they never are.
  * Not for a transaction that writes: the version changes only when it commits.
  */
-export async function rowsOfMonth(tx: Tx, month: string, station = ''): Promise<ScheduleRows> {
+export async function rowsOfMonth(tx: Tx, month: string, station?: string): Promise<ScheduleRows> {
   const hours = hoursOfMonth(month, tx.department.timezone);
+  const stations: ScheduleRows[] = [];
+  for (const version of await listStationVersions(tx, station)) {
+    stations.push(await rowsOfStation(tx, hours, version));
+  }
+  return {
+    shifts: stations.flatMap(({ shifts }) => shifts).sort(([a], [b]) => byStartThenHome(a, b)),
+    trades: new Map(stations.flatMap(({ trades }) => [...trades])),
+  };
+}
+
+async function rowsOfStation(
+  tx: Tx,
+  hours: Hours,
+  { station, version }: StationVersion,
+): Promise<ScheduleRows> {
   const key = `${tx.department.id} ${hours.start} ${hours.end} ${station}`;
-  const version = await readScheduleVersion(tx, station);
   const saved = savedMonths.get(key);
   if (saved?.version === version) return saved.rows;
 
@@ -39,4 +53,9 @@ export async function rowsOfMonth(tx: Tx, month: string, station = ''): Promise<
     savedMonths.set(key, { version, rows });
     return rows;
   });
+}
+
+function byStartThenHome(a: SpotRow, b: SpotRow): number {
+  if (a.shiftStart === b.shiftStart) return Number(a.isHomeShift) - Number(b.isHomeShift);
+  return a.shiftStart < b.shiftStart ? -1 : 1;
 }
