@@ -49,7 +49,8 @@ export const notificationsSlice = createSlice({
     },
   },
   extraReducers(builder) {
-    builder.addCase(sessionEnded, () => initialState);
+    // A sheet takes itself off the count as it goes.
+    builder.addCase(sessionEnded, ({ sheetsWithText }) => ({ ...initialState, sheetsWithText }));
   },
 });
 
