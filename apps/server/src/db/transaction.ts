@@ -16,8 +16,11 @@ export function inDepartment<Result>(
   entry: Entry,
   work: (tx: Tx) => Promise<Result>,
 ): Promise<Result> {
+  // The rules may change during a wait for a connection, so they are then read afresh.
+  const isConnectionFree = pool.idleCount > pool.waitingCount;
+  const setUpVersion = isConnectionFree ? entry.setUpVersion : undefined;
   return inTransaction(pool, async (transaction) =>
-    work(await enterDepartment(transaction, clock, entry)),
+    work(await enterDepartment(transaction, clock, { ...entry, setUpVersion })),
   );
 }
 

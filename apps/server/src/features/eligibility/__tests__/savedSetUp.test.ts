@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { aDepartment, seenBy, world } from '../../../../test/harness';
 import { inDepartment } from '../../../db/transaction';
+import { authenticate } from '../../sessions/authenticate';
 import { rowsOfRoster } from '../rowsOfRoster';
 
 const rosterOf = (member) => inDepartment(world.services, member, rowsOfRoster);
@@ -85,6 +86,19 @@ test.each([
   await changeElsewhere(statement);
 
   expect((await seenBy(medic, spot)).refusal.code).toBe(code);
+});
+
+test('a request that waited for a connection is judged by the rules as they are after the wait', async () => {
+  const { pool } = world.services;
+  const { memberships } = await authenticate(world.services, (await aSavedMedic()).token);
+  const taken = [];
+  while (pool.idleCount > 0 || pool.totalCount < pool.options.max) taken.push(await pool.connect());
+
+  const rules = inDepartment(world.services, memberships[0], async (tx) => tx.department);
+  await taken[0].query('update departments set max_consecutive_hours = 8');
+  for (const connection of taken) connection.release();
+
+  expect((await rules).maxConsecutiveHours).toBe(8);
 });
 
 test('a shift taken with another department drops a member from a call list that was read before', async () => {
