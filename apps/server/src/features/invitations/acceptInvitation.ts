@@ -53,9 +53,9 @@ export async function acceptInvitation(
     await lockAndReview(tx, [memberId]);
   });
 
-  // An overlap that has come to light is flagged on both sides.
-  for (const other of otherMemberships) {
-    await inDepartment(services, other, (tx) => lockAndReview(tx, [other.memberId]));
+  // An overlap that has come to light is flagged on both sides, by their rules as they are now.
+  for (const { departmentId, memberId } of otherMemberships) {
+    await inDepartment(services, { departmentId }, (tx) => lockAndReview(tx, [memberId]));
   }
 }
 

@@ -31,7 +31,7 @@ const MEMBERSHIPS = `to_json(array(
   order by departments.name
 ))`;
 
-export async function listMemberships(db: Db, accountId: string): Promise<Membership[]> {
+export async function listMemberships(db: Db, accountId: string): Promise<MembershipRow[]> {
   const { memberships } = await db
     .selectFrom('accounts')
     .select(sql.raw<MembershipRow[]>(MEMBERSHIPS).as('memberships'))

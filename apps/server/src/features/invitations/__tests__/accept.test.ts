@@ -2,6 +2,9 @@ import { expect, test } from 'vitest';
 
 import { accept, anInvitee, logIn } from '../../../../test/accounts';
 import { aClient, aDepartment, race, seenBy, world } from '../../../../test/harness';
+import { countWaiting } from '../../../../test/race';
+import { inDepartment } from '../../../db/transaction';
+import { lockSetUp } from '../../departments/queries';
 
 const aNewPerson = async () => anInvitee(await (await aDepartment()).admin());
 
@@ -97,6 +100,24 @@ test('an overlap that comes to light is flagged in both departments', async () =
 
   expect((await seenBy(admin, otherSpot)).flag).toBe('Not free');
   expect((await seenBy(await home.officer(), homeSpot)).flag).toBe('Not free');
+});
+
+test('a flag that is raised at home while an acceptance waits is kept', async () => {
+  const [home, other] = [await aDepartment(), await aDepartment()];
+  const [admin, medic] = [await home.admin(), await home.member({ qualifications: ['medic'] })];
+  const spot = await home.spotHeldBy(medic, { requiredQuals: ['medic'] });
+  const invitee = await anInvitee(await other.admin(), { email: medic.email });
+
+  const waiting = await inDepartment(world.services, { departmentId: other.id }, async (tx) => {
+    await lockSetUp(tx);
+    const status = accept(invitee.token, medic.password).then((response) => response.status);
+    await expect.poll(() => countWaiting(world.services.pool), { timeout: 30_000 }).toBe(1);
+    await admin.patch('/qualifications/medic', { needsCertification: true }).expect(200);
+    return { status };
+  });
+
+  expect(await waiting.status).toBe(204);
+  expect((await seenBy(admin, spot)).flag).toMatch('certification');
 });
 
 test('one account cannot take two places on one roster', async () => {
