@@ -36,8 +36,14 @@ export async function inTransaction<Result>(
     });
   }
 
+  function runForKysely(text: string, values: unknown[]): Promise<QueryResult> {
+    // The inner commit would end this transaction, and a department's walls with it.
+    if (/^(begin|start transaction)/.test(text)) throw new Error('Transactions do not nest');
+    return run(text, values);
+  }
+
   const transaction: Transaction = {
-    db: kyselyOver(async () => ({ query: run, release: doNothing })),
+    db: kyselyOver(async () => ({ query: runForKysely, release: doNothing })),
     query: async (text, values) => (await run(text, values)).rows,
     send: (text, values) => void run(text, values).catch(doNothing),
   };

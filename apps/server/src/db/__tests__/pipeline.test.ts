@@ -66,6 +66,12 @@ test('a transaction that has ended takes no more statements', async () => {
   await expect(listAccounts(db)).rejects.toThrow('This transaction is over');
 });
 
+test('a transaction cannot be opened inside another', async () => {
+  const transaction = run(({ db }) => db.transaction().execute(listAccounts));
+
+  await expect(transaction).rejects.toThrow('Transactions do not nest');
+});
+
 test('a statement first met behind a failed one still works afterwards', async () => {
   const fresh = ['select $1::integer as lucky', [7]];
   const failing = run(async ({ send }) => {
