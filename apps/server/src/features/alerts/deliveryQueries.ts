@@ -37,7 +37,7 @@ async function listDeliveries(tx: Tx, condition: RawBuilder<unknown>): Promise<D
     select
       alerts.id, type, title, body, shift_id, event_key, created_at, member_id,
       account_id, email, reminder_push, reminder_email, open_spot_push, open_spot_email,
-      coalesce(listed_spot_ids, wanted_spot_ids) as asked_spot_ids,
+      coalesce(listed_spot_ids, wanted_spot_ids, '{}') as asked_spot_ids,
       exists (
         select from spots
         where shift_id = alerts.shift_id and assignee_id = alerts.member_id
