@@ -45,7 +45,7 @@ export async function startWorkers(services: Services): Promise<{ stop(): Promis
   ]);
 
   const stopping = new AbortController();
-  void repeat(() => emptyOutbox(services.db), {
+  const emptying = repeat(() => emptyOutbox(services.db), {
     pauseMs: OUTBOX_CHECK_MS,
     signal: stopping.signal,
     onError: (err) => services.logger.warn({ err }, 'The outbox could not be emptied'),
@@ -54,7 +54,7 @@ export async function startWorkers(services: Services): Promise<{ stop(): Promis
   return {
     async stop() {
       stopping.abort();
-      await Promise.all(runners.map((runner) => runner.stop()));
+      await Promise.all([emptying, ...runners.map((runner) => runner.stop())]);
       process.off('unhandledRejection', surviveOutage);
     },
   };
