@@ -55,3 +55,16 @@ test('every table that has a department is walled off', async () => {
 
   expect(rows).toEqual([]);
 });
+
+test("a department learns of its own members' hours elsewhere, and of nobody else's", async () => {
+  const [ours, second, third] = [await aDepartment(), await aDepartment(), await aDepartment()];
+  const member = await ours.member();
+  await second.member({ email: member.email });
+  await third.spotHeldBy(await third.member({ email: member.email }));
+
+  const rows = await inDepartment(world.services, member, ({ query }) =>
+    query("select member_id from busy_elsewhere(null, '-infinity', 'infinity')", []),
+  );
+
+  expect(rows).toEqual([{ member_id: member.id }]);
+});

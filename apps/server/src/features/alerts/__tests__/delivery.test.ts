@@ -92,6 +92,18 @@ test('a help request is one push job, and a mail job for each recipient', async 
   expect(rows.map(({ task }) => task).sort()).toEqual(['mailAlerts', 'mailAlerts', 'pushAlerts']);
 });
 
+test('a help request leaves the outbox as urgent jobs', async () => {
+  const { askForHelp } = await aCrew();
+  await askForHelp();
+
+  await emptyOutbox(world.services.db);
+
+  const { rows } = await world.services.pool.query(
+    'select distinct priority from graphile_worker.jobs',
+  );
+  expect(rows).toEqual([{ priority: -1 }]);
+});
+
 test('alerts that waited in the outbox together are pushed oldest first', async () => {
   const { member } = await aCrew();
   for (const title of ['Picked up', 'Approved']) {

@@ -82,3 +82,13 @@ test('a large roster hears nothing of a spot that is filled again before the job
 
   expect(await alertsOf(roster.medic)).toEqual([]);
 });
+
+test('a help request that all of a large roster could answer is pushed', async () => {
+  const { department, officer, medic } = await aLargeRoster();
+  const spot = await department.openSpot();
+  await officer.post(`/spots/${spot.id}/help`).expect(200);
+
+  await world.runJobs();
+
+  expect(countSentTo(medic).pushes).toBe(1);
+});

@@ -88,6 +88,12 @@ test.each([
   expect((await seenBy(medic, spot)).refusal.code).toBe(code);
 });
 
+test("the set-up's version is no part of a membership's answer", async () => {
+  const { body } = await (await aSavedMedic()).get('/me').expect(200);
+
+  expect(Object.keys(body.memberships[0])).not.toContain('setUpVersion');
+});
+
 test('a request that waited for a connection is judged by the rules as they are after the wait', async () => {
   const { pool } = world.services;
   const { memberships } = await authenticate(world.services, (await aSavedMedic()).token);

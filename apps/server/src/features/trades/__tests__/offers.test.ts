@@ -130,6 +130,22 @@ test('of two pickers at once, one gets the spot', async () => {
   expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
 });
 
+test('a person who picks up the same hours in two departments at once gets one', async () => {
+  const [here, there] = [await anOffer(), await anOffer()];
+  const pickerThere = await there.department.member({ email: here.picker.email });
+
+  const responses = await race(
+    [here.offer, there.offer],
+    [
+      () => here.picker.post(`${here.trade}/pick-up`),
+      () => pickerThere.post(`${there.trade}/pick-up`),
+    ],
+    'trades',
+  );
+
+  expect(responses.map(({ status }) => status).sort()).toEqual([200, 422]);
+});
+
 test('of a cancel and a pick-up at once, the one that succeeds decides who has the spot', async () => {
   const { giver, picker, spot, offer, trade } = await anOffer();
 
