@@ -4,6 +4,7 @@ import type { Production } from '../bench/rig/production';
 import { seedDepartment } from '../bench/seed/seedDepartment';
 import { type Crew, signIn } from '../bench/seed/signIn';
 import { TYPICAL } from '../bench/seed/sizes';
+import { LARGE_ROSTER } from '../src/features/alerts/fanOut';
 
 export const DAYS = 14;
 const PAIRS = 3;
@@ -29,6 +30,13 @@ export async function addDepartments(production: Production): Promise<Department
     );
     ids.push(...pair);
   }
+
+  // Former members make half of the rosters so large that jobs add their alerts.
+  await pool.query(
+    `insert into members (department_id, display_name, active)
+     select unnest($1::uuid[]), 'Retired', false from generate_series(1, $2)`,
+    [ids.slice(0, PAIRS), LARGE_ROSTER],
+  );
 
   await pool.query(`
     update spots set assignee_id = null;

@@ -73,10 +73,22 @@ export async function listDueReminders(pool: Pool): Promise<{ wasRaised: boolean
   return rows;
 }
 
+export async function listHelpRequests(
+  pool: Pool,
+): Promise<{ recipients: number; alerts: number }[]> {
+  const { rows } = await pool.query(`
+    select request.id, cardinality(recipient_ids) as recipients, count(alerts.id)::integer as alerts
+    from help_requests as request left join alerts on alerts.help_request_id = request.id
+    group by request.id
+  `);
+  return rows;
+}
+
 export async function countWaitingDeliveries(pool: Pool): Promise<number> {
   const { rows } = await pool.query(`
     select count(*)::integer from (
-      select from graphile_worker.jobs where task_identifier in ('mailAlerts', 'pushAlerts')
+      select from graphile_worker.jobs
+      where task_identifier in ('alertHelpers', 'alertOpenSpots', 'mailAlerts', 'pushAlerts')
       union all
       select from outbox
     ) as waiting

@@ -9,6 +9,7 @@ import {
   countWaitingDeliveries,
   listAlerts,
   listDueReminders,
+  listHelpRequests,
   type RaisedAlert,
 } from './alertQueries';
 import { type Check, check } from './check';
@@ -51,6 +52,11 @@ export async function checkAlerts(
       'Every reminder that fell due was raised',
       await listDueReminders(pool),
       (due) => due.wasRaised,
+    ),
+    check(
+      'Every help request raised one alert for each recipient',
+      await listHelpRequests(pool),
+      (request) => request.alerts === request.recipients,
     ),
     ...['reminder', 'openSpot', 'helpRequest', 'tradeUpdate', 'scheduleChange'].flatMap((type) => {
       const ofType = owed.filter((alert) => alert.type === type);

@@ -1,13 +1,13 @@
-import type { Department, Instant } from '@rigseat/domain';
+import type { Instant } from '@rigseat/domain';
 
 import type { Clock } from '../clock';
 import type { Services } from '../services';
 import { inTransaction, type Transaction } from './pipeline';
-import { readDepartment } from './readDepartment';
+import { readSetUp, type SetUp } from './setUp';
 import { wallIn } from './walls';
 
 /** One transaction that sees one department's rows, at one time on the clock. */
-export type Tx = Transaction & { department: Department; now: Instant };
+export type Tx = Transaction & SetUp & { now: Instant };
 
 type Entry = { departmentId: string; accountId?: string; setUpVersion?: string };
 
@@ -16,11 +16,8 @@ export function inDepartment<Result>(
   entry: Entry,
   work: (tx: Tx) => Promise<Result>,
 ): Promise<Result> {
-  // The rules may change during a wait for a connection, so they are then read afresh.
-  const isConnectionFree = pool.idleCount > pool.waitingCount;
-  const setUpVersion = isConnectionFree ? entry.setUpVersion : undefined;
   return inTransaction(pool, async (transaction) =>
-    work(await enterDepartment(transaction, clock, { ...entry, setUpVersion })),
+    work(await enterDepartment(transaction, clock, entry)),
   );
 }
 
@@ -30,6 +27,11 @@ export async function enterDepartment(
   { departmentId, accountId, setUpVersion }: Entry,
 ): Promise<Tx> {
   wallIn(transaction, departmentId, accountId);
-  const department = await readDepartment(transaction.db, departmentId, setUpVersion);
-  return { ...transaction, department, now: clock.now() };
+  const setUp = await readSetUp(transaction.db, departmentId, setUpVersion);
+  return { ...transaction, ...setUp, now: clock.now() };
+}
+
+/** Brings `tx.department` up to date. */
+export async function rereadSetUp(tx: Tx): Promise<void> {
+  Object.assign(tx, await readSetUp(tx.db, tx.department.id));
 }

@@ -91,7 +91,10 @@ export function setUpRoute<Params, Query, Body, Answer = void>(
   return departmentRoute({
     ...route,
     access: 'admin',
-    handle: async (call) => route.handle({ ...call, tx: await lockSetUp(call.tx) }),
+    async handle(call) {
+      await lockSetUp(call.tx);
+      return route.handle(call);
+    },
   });
 }
 
@@ -104,9 +107,10 @@ export function trackerRoute<Params, Query, Body, Answer = void>(
   async function run({ services, request }: Call): Promise<Answer> {
     const owner = await authenticateKey(services, readToken(request));
     const input = parseInput(route, request);
-    return inDepartment(services, owner, async (tx) =>
-      route.handle({ ...input, tx: await lockSetUp(tx) }),
-    );
+    return inDepartment(services, owner, async (tx) => {
+      await lockSetUp(tx);
+      return route.handle({ ...input, tx });
+    });
   }
   return { ...route, access: 'tracker', run };
 }

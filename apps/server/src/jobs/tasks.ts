@@ -4,7 +4,6 @@ import { finishFanOut } from '../features/alerts/fanOut';
 import { mailReset } from '../features/auth/passwordReset';
 import { purgeSignIns } from '../features/auth/purgeSignIns';
 import { lockAndReview } from '../features/flags/lockAndReview';
-import { reviewRosterAgain } from '../features/flags/reviewRoster';
 import { helpFanOut } from '../features/help/helpFanOut';
 import { mailInvitation } from '../features/invitations/mailInvitation';
 import { publishNextStep } from '../features/publishing/publishNextStep';
@@ -34,7 +33,6 @@ export const tasks: Record<string, Task> = {
     priority: PRIORITY.bulk,
   }),
   ...sweep('flags', { find: listMembersToReview, act: lockAndReview, priority: PRIORITY.bulk }),
-  reviewRosterAgain,
   purgeSignIns,
   purgeAlerts,
   tidyJobs: ({ db }) => tidyJobs(db),

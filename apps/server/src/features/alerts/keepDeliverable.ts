@@ -3,9 +3,10 @@ import { spanOf, vacated } from '@rigseat/domain';
 import type { Tx } from '../../db/transaction';
 import { canBeAsked, loadCandidates } from '../eligibility/candidates';
 import type { Delivery } from './deliveryQueries';
-import { LARGE_ROSTER } from './fanOut';
 import { listOpenSpotsAmong } from './openSpotQueries';
 import { wordExpiries } from './wordExpiries';
+
+const MANY_MEMBERS = 200;
 
 type Channel = 'Push' | 'Email';
 
@@ -36,7 +37,7 @@ async function findNothingToTake(tx: Tx, alerts: Delivery[]): Promise<Delivery[]
   if (!spots[0]) return asks;
 
   // The whole roster's rows are saved, so for many members they are the quicker read.
-  const memberIds = asks.length < LARGE_ROSTER ? asks.map(({ memberId }) => memberId) : undefined;
+  const memberIds = asks.length < MANY_MEMBERS ? asks.map(({ memberId }) => memberId) : undefined;
   const candidates = await loadCandidates(tx, spots.reduce(spanOf, spots[0]), memberIds);
   const members = new Map(candidates.map((candidate) => [candidate.id, candidate]));
   return asks.filter(({ memberId, askedSpotIds }) => {

@@ -39,6 +39,6 @@ export async function changeSettings(
     summary: `Changed the department: ${description}`,
   });
   if (department.enabled && !before.enabled) await sendWaitingInvitations({ ...tx, department });
-  if (department.timezone !== before.timezone) await reviewRoster({ ...tx, department });
+  if (department.timezone !== before.timezone) await reviewRoster(tx);
   return department;
 }

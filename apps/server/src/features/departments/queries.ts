@@ -4,8 +4,7 @@ import type { Department } from '@rigseat/domain';
 import type { Checklist, DepartmentChanges } from '@rigseat/domain/admin';
 
 import type { Db } from '../../db/connect';
-import { readDepartment } from '../../db/readDepartment';
-import type { Tx } from '../../db/transaction';
+import { rereadSetUp, type Tx } from '../../db/transaction';
 
 const FIRST_QUALIFICATIONS = [
   { key: 'firefighter', name: 'Firefighter' },
@@ -33,11 +32,11 @@ export async function insertDepartment(db: Db, department: NewDepartment): Promi
 
 /**
  * Changes to the set-up and the roster go one at a time, and take this lock before any other.
- * Returns the transaction with the department as the change before left it.
+ * Afterwards `tx.department` is as the change before left it.
  */
-export async function lockSetUp(tx: Tx): Promise<Tx> {
+export async function lockSetUp(tx: Tx): Promise<void> {
   tx.send('select from departments where id = $1 for no key update', [tx.department.id]);
-  return { ...tx, department: await readDepartment(tx.db, tx.department.id) };
+  await rereadSetUp(tx);
 }
 
 export async function updateDepartment(tx: Tx, changes: DepartmentChanges): Promise<void> {

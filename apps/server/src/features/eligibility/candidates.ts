@@ -16,7 +16,7 @@ import {
   type WantedSpot,
 } from '@rigseat/domain';
 
-import type { Tx } from '../../db/transaction';
+import { rereadSetUp, type Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
 import { listBusyRows, listMemberRows, type MemberRow } from './queries';
 import { rowsOfRoster } from './rowsOfRoster';
@@ -29,8 +29,15 @@ export async function loadCandidates(
   hours: Hours,
   memberIds?: string[],
 ): Promise<RosterCandidate[]> {
+  const read = () => readCandidates(tx, hoursThatDecide(hours, tx.department), memberIds);
+  let candidates = await read();
+  // The rules may have changed since the transaction began, as while it waited for these members' locks.
+  if (candidates[0] && candidates[0].setUpVersion !== tx.setUpVersion) {
+    await rereadSetUp(tx);
+    candidates = await read();
+  }
+
   const rules = tx.department;
-  const candidates = await readCandidates(tx, hoursThatDecide(hours, rules), memberIds);
   const overrunIds = candidates.filter((each) => isPastHourLimit(each, rules)).map(({ id }) => id);
   if (overrunIds.length === 0) return candidates;
 
@@ -50,16 +57,17 @@ async function readCandidates(
   const busyByMember = groupBy(busyRows, ({ memberId }) => memberId);
 
   // A spread of the row takes several times as long over a large roster.
-  return members.map(({ id, displayName, active, canSignIn, qualifications, certifications }) => {
-    const busy: typeof busyRows = busyByMember.get(id) ?? [];
+  return members.map((member) => {
+    const busy: typeof busyRows = busyByMember.get(member.id) ?? [];
     return {
-      id,
-      displayName,
-      active,
-      canSignIn,
-      qualifications,
-      certifications,
-      credentials: credentialsOf({ qualifications, certifications }, tx.department.qualifications),
+      id: member.id,
+      displayName: member.displayName,
+      active: member.active,
+      canSignIn: member.canSignIn,
+      qualifications: member.qualifications,
+      certifications: member.certifications,
+      setUpVersion: member.setUpVersion,
+      credentials: credentialsOf(member, tx.department.qualifications),
       heldSpots: busy.filter((row) => row.kind === 'held'),
       busyElsewhere: busy.filter((row) => row.kind === 'elsewhere'),
       markedOut: busy.filter((row) => row.kind === 'markedOut'),

@@ -10,6 +10,8 @@ export type MemberRow = {
   canSignIn: boolean;
   qualifications: string[];
   certifications: CertificationRecord[];
+  /** The department's, at the moment that this row was read. */
+  setUpVersion: string;
 };
 
 // A column that is added here must also renew the set-up's version: see that trigger on `members`.
@@ -21,7 +23,8 @@ const membersWhere = (condition: string): string => `
         'qualification', qualification, 'source', source, 'expiresOn', expires_on, 'withdrawnOn', withdrawn_on
       )
       from certifications where member_id = members.id
-    )) as certifications
+    )) as certifications,
+    (select set_up_version from departments) as "setUpVersion"
   from members where removed_at is null and ${condition}
   order by display_name, id
 `;

@@ -40,8 +40,8 @@ export async function acceptInvitation(
   // The sessions that a removal ended must not come back with a new place on a roster.
   if (otherMemberships.length === 0) await deleteSessionsOf(services.db, account.id);
 
-  await inDepartment(services, { departmentId }, async (unlocked) => {
-    const tx = await lockSetUp(unlocked);
+  await inDepartment(services, { departmentId }, async (tx) => {
+    await lockSetUp(tx);
     // The link may have been used or voided while the password was checked.
     const { memberId } = await getInvitation({ ...services, db: tx.db }, token);
     await refuseDuplicate(
@@ -53,7 +53,7 @@ export async function acceptInvitation(
     await lockAndReview(tx, [memberId]);
   });
 
-  // An overlap that has come to light is flagged on both sides, by their rules as they are now.
+  // An overlap that has come to light is flagged on both sides.
   for (const { departmentId, memberId } of otherMemberships) {
     await inDepartment(services, { departmentId }, (tx) => lockAndReview(tx, [memberId]));
   }

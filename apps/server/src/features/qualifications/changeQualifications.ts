@@ -67,10 +67,7 @@ export async function editQualification(
     actorId: caller.memberId,
     summary: `Changed the qualification ${before.name}: ${description}`,
   });
-  const qualifications = tx.department.qualifications.map((each) =>
-    each.key === key ? after : each,
-  );
-  await reviewRoster({ ...tx, department: { ...tx.department, qualifications } });
+  await reviewRoster(tx);
   return after;
 }
 

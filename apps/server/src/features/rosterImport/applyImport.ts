@@ -7,11 +7,10 @@ import {
   type Imported,
   type PlannedMember,
   rosterChanged,
-  type RosterPreview,
   tallyImport,
 } from '@rigseat/domain/admin';
 
-import type { Tx } from '../../db/transaction';
+import { rereadSetUp, type Tx } from '../../db/transaction';
 import { Refused } from '../../refused';
 import { reviewAssignments } from '../flags/reviewAssignments';
 import { recordHistories } from '../history/queries';
@@ -38,9 +37,12 @@ export async function applyImport(tx: Tx, caller: Caller, upload: Upload): Promi
   if (fingerprint && fingerprint !== preview.fingerprint) throw new Refused(rosterChanged());
 
   if (newQualifications.length > 0) {
+    for (const { name } of newQualifications) {
+      await addQualification(tx, caller, { name });
+      await rereadSetUp(tx);
+    }
     // Once they exist, the same file reads with their real keys.
-    const widened = await addQualifications(tx, caller, newQualifications);
-    return applyImport(widened, caller, { bytes, corrections });
+    return applyImport(tx, caller, { bytes, corrections });
   }
 
   await savePlan(tx, members);
@@ -49,20 +51,6 @@ export async function applyImport(tx: Tx, caller: Caller, upload: Upload): Promi
     `Imported a roster: ${describeTally(imported)}`,
   ]);
   return imported;
-}
-
-/** Returns the transaction with the department as it now is. */
-async function addQualifications(
-  tx: Tx,
-  caller: Caller,
-  additions: RosterPreview['newQualifications'],
-): Promise<Tx> {
-  let { department } = tx;
-  for (const { name } of additions) {
-    const added = await addQualification({ ...tx, department }, caller, { name });
-    department = { ...department, qualifications: [...department.qualifications, added] };
-  }
-  return { ...tx, department };
 }
 
 async function savePlan(tx: Tx, members: PlannedMember[]): Promise<void> {

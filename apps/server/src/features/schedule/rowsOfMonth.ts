@@ -1,58 +1,29 @@
-import { LRUCache } from 'lru-cache';
-
-import { type Hours, hoursOfMonth } from '@rigseat/domain';
+import { hoursOfMonth } from '@rigseat/domain';
 
 import type { Tx } from '../../db/transaction';
 import { listSpotsDuring, type SpotRow } from '../spots/queries';
-import { listStationVersions, type StationVersion } from './queries';
+import { listStationVersions } from './queries';
+import { rowsOfStation } from './rowsOfStation';
 import { type ScheduleRows, withTrades } from './scheduleRows';
 
-const MOST_SAVED_SPOTS = 60_000;
-
-const savedMonths = new LRUCache<string, { version: string; rows: ScheduleRows }>({
-  maxSize: MOST_SAVED_SPOTS,
-  sizeCalculation: ({ rows }) => rows.shifts.flat().length + 1,
-});
-
-// After a change, every open phone asks at once. One reads, and the rest wait for its rows.
-const readings = new Map<string, Promise<ScheduleRows>>();
-
-function readOnce(key: string, read: () => Promise<ScheduleRows>): Promise<ScheduleRows> {
-  const reading = readings.get(key) ?? read().finally(() => readings.delete(key));
-  readings.set(key, reading);
-  return reading;
-}
-
-/**
- * Only rows are saved. Reasons depend on the clock and on other departments, so they never are.
- * Not for a transaction that writes: the version changes only when it commits.
- */
+/** Of one station, or of all. Only the stations that have changed are read again. */
 export async function rowsOfMonth(tx: Tx, month: string, station?: string): Promise<ScheduleRows> {
   const hours = hoursOfMonth(month, tx.department.timezone);
-  const stations: ScheduleRows[] = [];
-  for (const version of await listStationVersions(tx, station)) {
-    stations.push(await rowsOfStation(tx, hours, version));
+  const versions = await listStationVersions(tx, station);
+  const stations = [];
+  for (const version of versions) stations.push(await rowsOfStation(tx, hours, version));
+
+  // A shift that changed its station between two reads would be there twice, or not at all.
+  if (stations.length > 1 && !stations.every(({ wasSaved }) => wasSaved)) {
+    const [latest] = await listStationVersions(tx);
+    if (latest?.shared !== versions[0]?.shared)
+      return withTrades(tx, await listSpotsDuring(tx, hours));
   }
+
   return {
     shifts: stations.flatMap(({ shifts }) => shifts).sort(([a], [b]) => byStartThenHome(a, b)),
     trades: new Map(stations.flatMap(({ trades }) => [...trades])),
   };
-}
-
-async function rowsOfStation(
-  tx: Tx,
-  hours: Hours,
-  { station, version }: StationVersion,
-): Promise<ScheduleRows> {
-  const key = `${tx.department.id} ${hours.start} ${hours.end} ${station}`;
-  const saved = savedMonths.get(key);
-  if (saved?.version === version) return saved.rows;
-
-  return readOnce(`${version} ${key}`, async () => {
-    const rows = await withTrades(tx, await listSpotsDuring(tx, hours, station));
-    savedMonths.set(key, { version, rows });
-    return rows;
-  });
 }
 
 function byStartThenHome(a: SpotRow, b: SpotRow): number {

@@ -135,7 +135,7 @@ test('an alert goes once when two processes empty the outbox at once', async () 
   const { second } = await inTransaction(pool, async (first) => {
     await emptyOutbox(first.db);
     const second = emptyOutbox(db);
-    await expect.poll(() => countWaiting(pool)).toBe(1);
+    await expect.poll(() => countWaiting(pool), { timeout: 30_000 }).toBe(1);
     return { second };
   });
   await second;

@@ -4,6 +4,7 @@ import { aDepartment, at, world } from '../../../../test/harness';
 import { ALL_ON } from '../../../../test/sent';
 import { inDepartment } from '../../../db/transaction';
 import { listStationVersions } from '../queries';
+import { rowsOfMonth } from '../rowsOfMonth';
 
 async function spotsAt(person, station) {
   const { body } = await person.get(`/months/2027-06?station=${station}`).expect(200);
@@ -113,6 +114,22 @@ test('a shift that changes its station leaves one month and joins the other', as
 
   expect(await spotsAt(admin, 'Station 1')).toHaveLength(0);
   expect(await spotsAt(admin, 'Station 2')).toHaveLength(2);
+});
+
+test('a shift that changes its station while all stations are being read is listed once', async () => {
+  const { admin, held, open } = await twoStationsAlreadyRead();
+  await admin.post(`/spots/${open.id}/assign`).expect(200);
+
+  const { shifts } = await inDepartment(world.services, admin, (tx) => {
+    async function queryThenMove(...statement) {
+      const rows = await tx.query(...statement);
+      await admin.patch(`/shifts/${held.shiftId}`, { station: 'Station 2' }).expect(200);
+      return rows;
+    }
+    return rowsOfMonth({ ...tx, query: queryThenMove }, '2027-06');
+  });
+
+  expect(shifts.map(([spot]) => spot.id)).toEqual([held.id, open.id]);
 });
 
 test("a swap's reason follows what its spot at another station needs", async () => {

@@ -5,10 +5,12 @@ import type { Department } from '@rigseat/domain';
 
 import type { Db } from './connect';
 
-const saved = new LRUCache<string, Department>({ max: 5000 });
+export type SetUp = { department: Department; setUpVersion: string };
+
+const saved = new LRUCache<string, SetUp>({ max: 5000 });
 
 /** A caller who has just read the department's set-up version is spared the trip. */
-export async function readDepartment(db: Db, id: string, version?: string): Promise<Department> {
+export async function readSetUp(db: Db, id: string, version?: string): Promise<SetUp> {
   const known = saved.get(`${id} ${version}`);
   if (known) return known;
 
@@ -24,6 +26,6 @@ export async function readDepartment(db: Db, id: string, version?: string): Prom
   if (!rows[0]) throw new Error(`There is no department ${id}`);
 
   const { setUpVersion, ...department } = rows[0];
-  saved.set(`${id} ${setUpVersion}`, department);
-  return department;
+  saved.set(`${id} ${setUpVersion}`, { department, setUpVersion });
+  return { department, setUpVersion };
 }
