@@ -30,26 +30,29 @@ export async function recordSeatEvents(pool: Pool): Promise<void> {
 }
 
 // One that asks or reminds is surely true until another commit changes its seat, moves a trade of
-// that seat, or gives its member a spot in the same hours.
+// that seat, or gives its member a spot in the same hours. A help request counts from when it was sent:
+// on a large roster, its spot may be taken and joined to another part before its alerts are added.
 const EVERY_ALERT = `
   select
     alerts.id, coalesce(event_key, alerts.id::text) as "noticeId", type, member_id as "memberId", created_at,
     type not in ('reminder', 'openSpot', 'helpRequest') or not exists (
       select from (
-        select at from spot_states where seat_id = raised.seat_id
+        select at from spot_states where seat_id = about.seat_id
         union all
-        select at from seat_events where seat_id = raised.seat_id and source = 'trades'
+        select at from seat_events where seat_id = about.seat_id and source = 'trades'
         union all
         select at from spot_states as held join members as same on same.id = held.assignee_id
         where same.account_id = members.account_id
           and held.starts_at < shifts.ends_at and held.ends_at > shifts.starts_at
       ) as change
-      where change.at >= alerts.created_at and change.at <> raised.at
+      where change.at >= coalesce(request.sent_at, alerts.created_at) and change.at is distinct from raised.at
     ) as "stayedTrue"
   from alerts
   join members on members.id = member_id
   left join shifts on shifts.id = shift_id
+  left join help_requests as request on request.id = help_request_id
   left join seat_events as raised on raised.row_id = alerts.id
+  cross join lateral (select coalesce(request.seat_id, raised.seat_id) as seat_id) as about
 `;
 
 export async function listAlerts(pool: Pool): Promise<RaisedAlert[]> {
