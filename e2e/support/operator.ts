@@ -20,7 +20,7 @@ export function runCreateCommand({ env }, name, adminEmail) {
 
 export function withDatabase({ env }, work) {
   const { db, pool } = connect(env.DATABASE_URL, createLogger('warn'));
-  return work(db).finally(() => pool.end());
+  return work(db, pool).finally(() => pool.end());
 }
 
 /** What the command does, without the second that it takes to start. */
@@ -28,5 +28,5 @@ export async function createDepartment({ env }, name, adminEmail) {
   const settings = readSettings(env);
   const services = { ...settings, clock: systemClock, mailer: createSmtpMailer(settings) };
   const founding = { name, timezone: ZONE, adminName: ADMIN_NAME, adminEmail };
-  await withDatabase({ env }, (db) => foundDepartment({ ...services, db }, founding));
+  await withDatabase({ env }, (db, pool) => foundDepartment({ ...services, db, pool }, founding));
 }
